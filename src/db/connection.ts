@@ -1,0 +1,7 @@
+export type SqlValue = string | number | boolean | null;
+
+/** All that Muster asks of a SQLite binding. It is given one statement at a time. */
+export interface SqlConnection {
+  execute(sql: string, values: SqlValue[]): Promise<{ rows: unknown[]; changes: number }>;
+  close(): Promise<void>;
+}
