@@ -1,0 +1,56 @@
+import { sql } from 'kysely';
+import type { Bundle, BundleTable, Edition, PackedTable } from '@/features/gameData/bundle';
+import bundledEdition from '~/assets/gameData/edition.json';
+import { idList } from '../bulk';
+import type { Db } from '../tables';
+
+export interface GameDataSource {
+  edition: Edition;
+  load(): Promise<Bundle>;
+}
+
+const bundled: GameDataSource = {
+  edition: bundledEdition,
+  // Megabytes of JSON, which only the first launch of an edition needs.
+  load: async () => (await import('~/assets/gameData/tables.json')).default,
+};
+
+function writeTable(db: Db, table: BundleTable, { columns, rows }: PackedTable) {
+  const names = sql.join(columns.map((column) => sql.id(column)));
+  const cells = sql.raw(columns.map((_, index) => `value ->> '$[${index}]'`).join(', '));
+  return sql`insert or replace into ${sql.table(table)} (${names})
+    select ${cells} from json_each(${JSON.stringify(rows)})`.execute(db);
+}
+
+// Replacing rows by key would leave behind a requirement or a bonus that a type has lost.
+async function forgetDetailsOf(db: Db, { columns, rows }: PackedTable) {
+  const idColumn = columns.indexOf('id');
+  const typeIds = idList(rows.map((cells) => Number(cells[idColumn])));
+  await db.deleteFrom('requiredSkills').where('typeId', 'in', typeIds).execute();
+  await db.deleteFrom('implantBonuses').where('typeId', 'in', typeIds).execute();
+}
+
+/**
+ * Fills the game data tables, once for each edition of the bundle. Rows that the bundle does
+ * not have (structures, planets, newer types) were learnt on the device, and stay.
+ */
+export async function seedGameData(db: Db, { edition, load } = bundled): Promise<void> {
+  const seeded = await db.selectFrom('gameDataEdition').select('version').executeTakeFirst();
+  if (seeded?.version === edition.version) return;
+
+  const bundle = await load();
+  await db.transaction().execute(async (trx) => {
+    if (seeded) await forgetDetailsOf(trx, bundle.itemTypes);
+    for (const table of Object.keys(bundle) as BundleTable[]) {
+      await writeTable(trx, table, bundle[table]);
+    }
+    await trx
+      .insertInto('places')
+      .orReplace()
+      .columns(['id', 'name', 'systemId'])
+      .expression(trx.selectFrom('solarSystems').select(['id', 'name', 'id as systemId']))
+      .execute();
+    await trx.deleteFrom('gameDataEdition').execute();
+    await trx.insertInto('gameDataEdition').values(edition).execute();
+  });
+}
