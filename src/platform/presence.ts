@@ -1,0 +1,22 @@
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { AppState } from 'react-native';
+import type { Presence } from './ports';
+
+// Android's `isInternetReachable` depends on reaching Google, which says little about the game.
+const isConnected = (state: NetworkState) => state.isConnected !== false;
+
+export const presence: Presence = {
+  isOnline: async () => isConnected(await getNetworkStateAsync()),
+
+  onOnlineChange(listener) {
+    const subscription = addNetworkStateListener((state) => listener(isConnected(state)));
+    return () => subscription.remove();
+  },
+
+  onForeground(listener) {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') listener();
+    });
+    return () => subscription.remove();
+  },
+};
