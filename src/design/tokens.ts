@@ -9,7 +9,7 @@ export const palette = {
   well: '#050B16',
   line: '#223B5E',
   lineStrong: '#4A6892',
-  selection: '#153A60',
+  selection: '#133558',
   scrim: 'rgba(2, 6, 14, 0.72)',
   /** Words and icons on a gold, cyan or orange fill. */
   ink: '#1A1204',
@@ -72,9 +72,9 @@ export const MAX_FONT_SCALE = 2;
 export const opacity = { pressed: 0.7, disabled: 0.45 } as const;
 
 /** Window sizes in points. `tablet` is measured on the shorter side. */
-export const breakpoints = { tablet: 600, wide: 1000, split: 1100 } as const;
+export const breakpoints = { tablet: 600, wide: 800, split: 1000, short: 500 } as const;
 
-export const widths = { drawer: 220, listPane: 380, dialog: 420, sheet: 560, page: 960 } as const;
+export const widths = { drawer: 220, listPane: 380, dialog: 420, sheet: 560 } as const;
 
 export const fontFamilies = {
   display: 'Oxanium_600SemiBold',

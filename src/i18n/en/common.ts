@@ -23,6 +23,13 @@ export const common = {
   decrease: 'Decrease %{label}',
   increase: 'Increase %{label}',
   labelled: '%{label}: %{value}',
+  sheet: 'Options',
+  chart: {
+    empty: '%{label}: no history yet',
+    history: '%{label}: from %{from} (%{fromDay}) to %{to} (%{toDay})',
+    days: { one: '%{label}: %{total} in one day', other: '%{label}: %{total} over %{count} days' },
+    peak: 'Biggest day %{value}',
+  },
   level: {
     held: 'Level %{level} of 5',
     training: 'training level %{level}',

@@ -1,0 +1,54 @@
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { MAX_FONT_SCALE, space, typeScale, type Tone } from '@/design/tokens';
+import { AppText } from './AppText';
+import { useMeasuredWidth } from './useMeasuredWidth';
+
+interface FigureProps {
+  label?: string;
+  value: string;
+  /** Set smaller after the value: `ISK`. */
+  unit?: string;
+  tone?: Tone;
+  testID?: string;
+}
+
+/** The width of an Oxanium digit, in ems. Separators are narrower, which leaves a margin. */
+const DIGIT_WIDTH = 0.58;
+const UNIT_SCALE = 0.5;
+const CARD_MARGINS = 2 * (space.gutter + space.md);
+
+/** A screen's headline figure. It shrinks to keep every digit on one line. */
+export function Figure({ label, value, unit, tone = 'isk', testID }: FigureProps) {
+  const screen = useWindowDimensions();
+  const { width, onLayout } = useMeasuredWidth();
+  const suffix = unit ? ` ${unit}` : '';
+  const ems = (value.length + suffix.length * UNIT_SCALE) * DIGIT_WIDTH;
+  const fontSize = Math.min(
+    typeScale.hero.fontSize * Math.min(screen.fontScale, MAX_FONT_SCALE),
+    (width || screen.width - CARD_MARGINS) / ems
+  );
+
+  return (
+    <View onLayout={onLayout} style={styles.figure}>
+      {label ? (
+        <AppText variant="caption" tone="muted">
+          {label}
+        </AppText>
+      ) : null}
+      <AppText
+        variant="hero"
+        tone={tone}
+        allowFontScaling={false}
+        testID={testID}
+        style={{ fontSize, lineHeight: fontSize * 1.25 }}>
+        {value}
+        <Text style={{ fontSize: fontSize * UNIT_SCALE }}>{suffix}</Text>
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The width must come from the parent, or each smaller size would measure smaller again.
+  figure: { width: '100%', flexShrink: 1 },
+});

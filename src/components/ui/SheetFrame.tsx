@@ -1,0 +1,102 @@
+import { BottomSheetModal } from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useRef, type PropsWithChildren } from 'react';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space, widths } from '@/design/tokens';
+import { t } from '@/i18n';
+import { SheetGround, SheetHeading, SheetScrim } from './SheetChrome';
+
+export interface SheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+}
+
+const FULL_HEIGHT = ['100%'];
+
+function ModalLayer({ children }: PropsWithChildren) {
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={t('common.sheet')}
+      style={[StyleSheet.absoluteFill, styles.layer]}>
+      {children}
+    </View>
+  );
+}
+
+/** Opens and closes a bottom sheet from `isOpen`. Its child is one of the library's scrollables. */
+export function SheetFrame({
+  isOpen,
+  onClose,
+  title,
+  isTall,
+  children,
+}: PropsWithChildren<SheetProps & { isTall?: boolean }>) {
+  const sheet = useRef<BottomSheetModal>(null);
+  const isPresented = useRef(false);
+  const { width } = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
+  const Heading = useCallback(() => <SheetHeading title={title} />, [title]);
+
+  useEffect(() => {
+    // Dismissing a sheet that has already gone would stop it opening again.
+    if (isOpen === isPresented.current) return;
+    isPresented.current = isOpen;
+    Keyboard.dismiss();
+    if (isOpen) sheet.current?.present();
+    else sheet.current?.dismiss();
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (!isOpen || Platform.OS !== 'android') return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => listener.remove();
+  }, [isOpen, onClose]);
+
+  function reportDismissal() {
+    if (!isPresented.current) return;
+    isPresented.current = false;
+    onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel=""
+      stackBehavior="push"
+      enableDynamicSizing={!isTall}
+      snapPoints={isTall ? FULL_HEIGHT : undefined}
+      topInset={top + space.xl}
+      onDismiss={reportDismissal}
+      containerComponent={ModalLayer}
+      backdropComponent={SheetScrim}
+      backgroundComponent={SheetGround}
+      handleComponent={Heading}
+      style={{ marginHorizontal: Math.max(0, (width - widths.sheet) / 2) }}>
+      {children}
+    </BottomSheetModal>
+  );
+}
+
+/** Gutters for a sheet's content, clear of the home bar. */
+export function useSheetPadding() {
+  return { paddingHorizontal: space.gutter, paddingBottom: useSafeAreaInsets().bottom + space.lg };
+}
+
+const styles = StyleSheet.create({
+  layer: { pointerEvents: 'box-none' },
+});

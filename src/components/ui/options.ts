@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import type { IconName } from './Icon';
+
+export type OptionValue = string | number;
+
+export interface Option<Value extends OptionValue> {
+  value: Value;
+  label: string;
+}
+
+/** An option with room for a picture and a second line, in a sheet or a picker. */
+export interface RichOption<Value extends OptionValue> extends Option<Value> {
+  detail?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+}
+
+/** A longer list of options gets a search field. */
+export const MOST_OPTIONS_UNSEARCHED = 10;
+
+/** The options whose label or detail holds every word typed, in any order or letter case. */
+export function matchingOptions<Value extends OptionValue>(
+  options: readonly RichOption<Value>[],
+  search: string
+) {
+  const words = search.toLowerCase().split(/\s+/);
+  return options.filter(({ label, detail = '' }) => {
+    const text = `${label} ${detail}`.toLowerCase();
+    return words.every((word) => text.includes(word));
+  });
+}
