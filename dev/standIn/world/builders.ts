@@ -12,7 +12,7 @@ export const STARTER_CORPORATION: Name = {
 };
 
 let lastPilotId = 2_110_000_000;
-let lastCorporationId = 98_900_000;
+let lastCorporationId = 98_800_000;
 
 export function aPilot(overrides: Partial<Pilot> = {}): Pilot {
   const id = overrides.id ?? ++lastPilotId;
