@@ -1,0 +1,108 @@
+import { difference, noop } from 'es-toolkit';
+import PQueue from 'p-queue';
+import { MINUTE, SECOND, type Clock } from '@/features/time';
+import { Failure, isFailure } from './failures';
+import type { Grant, Sso } from './sso';
+import type { TokenVault } from './tokenVault';
+
+const RENEW_WITHIN = MINUTE;
+// If the app is killed mid-rotation, each refresh in flight costs the player a sign-in.
+const RENEWALS_AT_ONCE = 4;
+// Long enough that a character's sections share one failed refresh, short of their first retry.
+const FAILURE_SHARED_FOR = 20 * SECOND;
+
+interface Login {
+  grant?: Grant;
+  renewal?: Promise<string>;
+  failure?: { error: unknown; at: number };
+}
+
+interface LoginsOptions {
+  sso: Sso;
+  vault: TokenVault;
+  clock: Clock;
+  onSignedOut(characterId: number): Promise<void>;
+}
+
+export type Logins = ReturnType<typeof createLogins>;
+
+/** Each character's tokens. Access tokens live here alone, in memory. */
+export function createLogins({ sso, vault, clock, onSignedOut }: LoginsOptions) {
+  const logins = new Map<number, Login>();
+  const renewals = new PQueue({ concurrency: RENEWALS_AT_ONCE });
+  const revoke = (refreshToken: string) => void sso.revoke(refreshToken).catch(noop);
+
+  /** Resolves to null when a sign-in or a removal replaced this login meanwhile. */
+  async function rotate(characterId: number, login: Login): Promise<string | null> {
+    const isReplaced = () => logins.get(characterId) !== login;
+    try {
+      const refreshToken = login.grant?.refreshToken ?? (await vault.read(characterId));
+      if (isReplaced()) return null;
+      if (!refreshToken) throw new Failure('signedOut');
+      const grant = await sso.refresh(refreshToken);
+      if (isReplaced()) {
+        if (!logins.get(characterId)?.grant) revoke(grant.refreshToken);
+        return null;
+      }
+      // Until the new token is saved the login counts as expired, so a failed save is tried again.
+      login.grant = { ...grant, accessExpiresAt: 0 };
+      await vault.rotate(characterId, grant.refreshToken);
+      login.grant = grant;
+      return grant.accessToken;
+    } catch (error) {
+      if (isReplaced()) return null;
+      login.failure = { error, at: clock.now() };
+      if (isFailure(error, 'signedOut')) await onSignedOut(characterId);
+      throw error;
+    }
+  }
+
+  async function renew(characterId: number, login: Login): Promise<string> {
+    try {
+      const token = await renewals.add(() => rotate(characterId, login));
+      return token ?? (await accessToken(characterId));
+    } finally {
+      login.renewal = undefined;
+    }
+  }
+
+  async function accessToken(characterId: number): Promise<string> {
+    const login = logins.get(characterId) ?? {};
+    logins.set(characterId, login);
+    const { grant, failure } = login;
+    if (grant && grant.accessExpiresAt - clock.now() >= RENEW_WITHIN) return grant.accessToken;
+    if (failure && Math.abs(clock.now() - failure.at) < FAILURE_SHARED_FOR) throw failure.error;
+    login.renewal ??= renew(characterId, login);
+    return login.renewal;
+  }
+
+  async function forget(characterId: number) {
+    const grant = logins.get(characterId)?.grant;
+    logins.delete(characterId);
+    const saved = await vault.take(characterId);
+    const refreshToken = grant?.refreshToken ?? saved;
+    if (refreshToken) revoke(refreshToken);
+  }
+
+  return {
+    accessToken,
+
+    /** Notes that the game refused this token, so the next request gets a new one. */
+    discard(characterId: number, refusedToken: string) {
+      const grant = logins.get(characterId)?.grant;
+      if (grant?.accessToken === refusedToken) grant.accessExpiresAt = 0;
+    },
+
+    adopt(grant: Grant) {
+      logins.set(grant.identity.characterId, { grant });
+      return vault.add(grant.identity.characterId, grant.refreshToken);
+    },
+
+    /** Deletes a character's token, and asks the game to revoke it. */
+    forget,
+
+    async forgetAllBut(characterIds: readonly number[]) {
+      await Promise.all(difference(await vault.characterIds(), characterIds).map(forget));
+    },
+  };
+}
