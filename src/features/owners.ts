@@ -8,3 +8,9 @@ export interface Owner {
 
 /** Whose rows a list shows. Null is everyone. */
 export type OwnerIds = readonly number[] | null;
+
+/** The owner id under which data that belongs to nobody, such as prices, is synced. */
+export const NOBODY = 0;
+
+/** A character's one wallet. A corporation's divisions count from 1. */
+export const PERSONAL_DIVISION = 0;

@@ -12,6 +12,7 @@ export const roster = statements(
     scopes text not null,
     sortIndex integer not null,
     isSignedOut integer not null,
+    isQueueKnown integer not null default 0,
     trainingEndsAt integer
   )`,
   `create table directors (

@@ -13,6 +13,7 @@ export interface RosterTables {
     scopes: string;
     sortIndex: number;
     isSignedOut: Flag;
+    isQueueKnown: Generated<0 | 1>;
     /** Kept because logging in clears the queue that would have told. */
     trainingEndsAt: Generated<number | null>;
   };

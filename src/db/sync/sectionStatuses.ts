@@ -1,0 +1,43 @@
+import { NEVER_SYNCED, type OwnedStatus, type SectionStatus } from '@/features/sync/sectionStatus';
+import { upsertRows } from '../bulk';
+import type { Db } from '../tables';
+
+const statuses = (db: Db) =>
+  db
+    .selectFrom('sectionStatuses')
+    .select(['ownerId', 'sectionId', 'checkedAt', 'confirmedAt', 'dueAt', 'wakesWhenDue'])
+    .select(['failures', 'problem', 'httpStatus', 'skippedRows']);
+
+export function listStatuses(
+  db: Db,
+  only: { ownerIds?: readonly number[]; sectionIds?: readonly string[] } = {}
+): Promise<OwnedStatus[]> {
+  let query = statuses(db);
+  if (only.ownerIds) query = query.where('ownerId', 'in', only.ownerIds);
+  if (only.sectionIds) query = query.where('sectionId', 'in', only.sectionIds);
+  return query.execute();
+}
+
+export function listTroubledStatuses(db: Db): Promise<OwnedStatus[]> {
+  return statuses(db).where('problem', 'is not', null).execute();
+}
+
+export async function readStatus(db: Db, ownerId: number, sectionId: string) {
+  const [status] = await listStatuses(db, { ownerIds: [ownerId], sectionIds: [sectionId] });
+  return status ?? NEVER_SYNCED;
+}
+
+export function saveStatus(db: Db, ownerId: number, sectionId: string, status: SectionStatus) {
+  const row = { ...status, ownerId, sectionId };
+  return upsertRows(db, 'sectionStatuses', ['ownerId', 'sectionId'], [row]);
+}
+
+/** Lets an owner's failed sections try again at once. */
+export async function forgiveFailures(db: Db, ownerId: number) {
+  await db
+    .updateTable('sectionStatuses')
+    .set({ dueAt: 0, failures: 0, problem: null, httpStatus: null })
+    .where('ownerId', '=', ownerId)
+    .where('problem', 'is not', null)
+    .execute();
+}

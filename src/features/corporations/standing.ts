@@ -1,0 +1,27 @@
+import { CORPORATION_SCOPES } from '../signIn/scopes';
+
+/** A registered director, with the latest that the game has said of them. Null is not yet known. */
+export interface DirectorFacts {
+  corporationId: number;
+  scopes: string;
+  isSignedOut: 0 | 1;
+  isDirector: 0 | 1 | null;
+  currentCorporationId: number | null;
+  refusedAt: number | null;
+  rolesConfirmedAt: number | null;
+}
+
+export type DirectorStanding =
+  'acting' | 'left' | 'demoted' | 'signedOut' | 'missingScopes' | 'refused';
+
+/** Only an acting director's token is sent to the corporation's routes. */
+export function standingOf(director: DirectorFacts): DirectorStanding {
+  const { corporationId, currentCorporationId, refusedAt, rolesConfirmedAt } = director;
+  if ((currentCorporationId ?? corporationId) !== corporationId) return 'left';
+  if (director.isDirector === 0) return 'demoted';
+  if (director.isSignedOut) return 'signedOut';
+  if (!CORPORATION_SCOPES.every((scope) => director.scopes.includes(scope))) return 'missingScopes';
+  // The game refuses a demoted director up to an hour before their roles say why.
+  if (refusedAt !== null && refusedAt >= (rolesConfirmedAt ?? 0)) return 'refused';
+  return 'acting';
+}

@@ -1,0 +1,3 @@
+export const ROSTER_SORTS = ['name', 'skillPoints', 'wallet', 'trainingEnd', 'manual'] as const;
+
+export type RosterSort = (typeof ROSTER_SORTS)[number];
