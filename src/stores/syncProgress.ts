@@ -1,0 +1,15 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Hold } from '@/features/sync/problems';
+
+export interface SyncProgress {
+  isOnline: boolean;
+  hold: Hold | null;
+  /** Sections waiting or running, by owner id. Chores are not counted. */
+  sectionsLeft: Record<number, number>;
+}
+
+export type SyncProgressStore = StoreApi<SyncProgress>;
+
+export function createSyncProgressStore(isOnline: boolean): SyncProgressStore {
+  return createStore<SyncProgress>(() => ({ isOnline, hold: null, sectionsLeft: {} }));
+}
