@@ -46,7 +46,8 @@ export function hull(id: number): string {
   }
 
   const beam = between(8, 14);
-  const span = between(20, 34);
+  const span = pick([beam + 2, between(20, 28), between(28, 38)]);
+  const podRows = pick([[-span, span], [-span, span], [span], []]);
   const wingTip = between(-30, -6);
   const podNose = wingTip + between(14, 38);
   const bridge = between(-24, -4);
@@ -83,14 +84,16 @@ export function hull(id: number): string {
   ];
   const exhaust = (x: number, y: number, width: number) =>
     `<ellipse cx="${x - 4}" cy="${y}" rx="${width * 3}" ry="${width}" fill="url(#exhaust)" transform="${tipped(0)}"/>`;
+  const podAt = (y: number) =>
+    podRows.includes(y) ? exhaust(wingTip - 8, y, 4) + slab(pod, -2, 1, y) : '';
 
   return `${glow(hsl(sky, 52, 30), '#040810', between(35, 65) / 100)}${stars(traits)}
     <radialGradient id="exhaust">
       <stop stop-color="#fff"/><stop offset=".3" stop-color="${engine}"/>
       <stop offset="1" stop-color="${engine}" stop-opacity="0"/>
     </radialGradient>
-    ${exhaust(-38, 0, 8)}${exhaust(wingTip - 8, -span, 4)}${exhaust(wingTip - 8, span, 4)}
-    ${slab(pod, -2, 1, -span)}${slab(wings, -2, -1)}${slab(body, -1, 4)}
-    ${slab(pod, -2, 1, span)}${slab(deck, 4, 6)}${slab(tower, 6, between(8, 11))}
+    ${exhaust(-38, 0, 8)}
+    ${podAt(-span)}${slab(wings, -2, -1)}${slab(body, -1, 4)}
+    ${podAt(span)}${slab(deck, 4, 6)}${slab(tower, 6, between(8, 11))}
     <path d="M-30 ${beam}h15" transform="${tipped(2)}" stroke="${engine}" stroke-dasharray="1 1.5"/>`;
 }

@@ -1,5 +1,6 @@
 import { glow, hsl, traitsOf, type Traits } from './canvas';
 
+const BACKDROP_HUES = [8, 22, 36, 160, 178, 192, 204, 216, 232, 262, 340];
 const SKINS = ['#efcbb0', '#e2b48f', '#d09d76', '#b9825c', '#996242', '#7a4c34'];
 const HAIR_COLOURS = ['#16141a', '#241a17', '#40291c', '#7c3a1e', '#b8945a', '#c9ccd4'];
 
@@ -42,7 +43,7 @@ function face({ between, pick }: Traits, skin: string, hair: string): string {
 export function portrait(id: number): string {
   const traits = traitsOf(id);
   const { between, pick } = traits;
-  const hue = between(0, 359);
+  const hue = pick(BACKDROP_HUES);
   const light = hsl(hue, 90, 72);
   const skin = pick(SKINS);
   const hair = pick(HAIR_COLOURS);
@@ -56,7 +57,7 @@ export function portrait(id: number): string {
     `<path d="M39 54v12q2 11 14 13" fill="none" stroke="#1b212b" stroke-width="2.5"/><circle cx="53" cy="79" r="1.8" fill="${light}"/>`,
   ]);
 
-  return `${glow(hsl(hue, 48, 48), hsl(hue + 30, 55, 10), 0.3, 0.3)}
+  return `${glow(hsl(hue, 40, 50), hsl(hue + 10, 45, 12), 0.3, 0.3)}
     <g transform="rotate(${between(-3, 3)} 64 110)">
       <path d="${behind}" fill="${hair}"/>
       <path d="M4 134Q6 106 30 101L52 93H76L98 101Q122 106 124 134Z" fill="${hsl(hue + 20, 22, 13)}"/>

@@ -26,9 +26,12 @@ export function contractItems(owner: Owner, call: Call) {
   return found(owner.contractItems[call.id('contract_id')], 'Contract not found!');
 }
 
+/** An id that the world lacks is listed too, and asking for its detail is refused with a 422. */
 export function killmailKeys(ids: number[], { world }: Call) {
-  return killmailsById(world, ids).map(({ detail, hash }) => ({
-    killmail_id: detail.killmail_id,
-    killmail_hash: hash,
-  }));
+  const hashes = new Map(
+    killmailsById(world, ids).map(({ detail, hash }) => [detail.killmail_id, hash])
+  );
+  return [...new Set(ids)]
+    .sort((a, b) => b - a)
+    .map((id) => ({ killmail_id: id, killmail_hash: hashes.get(id) ?? '0'.repeat(40) }));
 }

@@ -76,7 +76,19 @@ export const partyRoutes: EsiRoute[] = [
     cache: 3600,
     read: ({ world, ids }) => ids.map((id) => ({ character_id: id, ...affiliation(world, id) })),
   },
-  { path: '/characters/{character_id}', cache: 86400, isNewer: true, read: character },
-  { path: '/corporations/{corporation_id}', cache: 3600, isNewer: true, read: corporation },
+  {
+    path: '/characters/{character_id}',
+    cache: 86400,
+    isNewer: true,
+    version: '2026-06-09',
+    read: character,
+  },
+  {
+    path: '/corporations/{corporation_id}',
+    cache: 3600,
+    isNewer: true,
+    version: '2026-07-21',
+    read: corporation,
+  },
   { path: '/alliances/{alliance_id}', cache: 3600, isNewer: true, read: alliance },
 ];
