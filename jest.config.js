@@ -37,6 +37,7 @@ const onPhone = (platform) => ({
   preset: path.dirname(require.resolve(`jest-expo/${platform}/jest-preset`)),
   testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
   transformIgnorePatterns: transformOnly([...publishedAsModules, ...publishedForMetro]),
+  setupFilesAfterEnv: ['<rootDir>/test/native/setup.js'],
   moduleNameMapper,
 });
 
