@@ -1,0 +1,116 @@
+import type { Attribute } from '@/features/training/attributes';
+import { COMBAT_FITS } from './combatFits';
+import type { Fit } from './fit';
+import { GOODS } from './goods';
+import type { EntryKind } from './journalKinds';
+import type { Random } from './random';
+import { WORK_FITS } from './workFits';
+
+export interface Career {
+  skillGroups: string[];
+  /** The two attributes that the remap favours. */
+  remap: [Attribute, Attribute];
+  /** The first is the ship being flown. */
+  fits: Fit[];
+  /** Lists of type ids, each as likely as the next. */
+  goods: number[][];
+  /** Quantities by name, kept at home. */
+  valuables?: Record<string, number>;
+  hasBlueprints?: boolean;
+  /** In ISK. */
+  minedPerDay?: number;
+  journal: (EntryKind | 'sale' | 'purchase')[];
+  /** ISK that passes through the wallet in a month. */
+  turnover: number;
+}
+
+const { rifter, tristan, sabre, caracal, vexor, ishtar, hurricane, paladin } = COMBAT_FITS;
+const { astero, venture, retriever, hulk, orca, epithal, crane, charon } = WORK_FITS;
+
+const PILOTING = ['Navigation', 'Engineering', 'Shields', 'Armor', 'Targeting'];
+const COMBAT = [...PILOTING, 'Spaceship Command', 'Gunnery', 'Missiles', 'Drones', 'Rigging'];
+
+export const CAREERS = {
+  veteran: {
+    skillGroups: [...COMBAT, 'Electronic Systems', 'Fleet Support', 'Subsystems', 'Social'],
+    remap: ['perception', 'willpower'],
+    fits: [paladin, ishtar, hurricane, sabre, caracal, rifter, astero],
+    goods: [GOODS.loot, GOODS.fleetStock, GOODS.salvage],
+    valuables: { 'Large Skill Injector': 2, Machariel: 1, Loki: 1, Guardian: 1 },
+    journal: ['bounty', 'bounty', 'escrowPayout', 'mission', 'insurance', 'purchase', 'sale'],
+    turnover: 3.2e9,
+  },
+  fighter: {
+    skillGroups: [...COMBAT, 'Electronic Systems'],
+    remap: ['perception', 'willpower'],
+    fits: [sabre, hurricane, caracal, rifter],
+    goods: [GOODS.fleetStock, GOODS.loot],
+    valuables: { Rifter: 8, Thrasher: 4 },
+    journal: ['bounty', 'bounty', 'insurance', 'repair', 'cloneJump', 'purchase', 'sale'],
+    turnover: 900e6,
+  },
+  trader: {
+    skillGroups: [...PILOTING, 'Trade', 'Social'],
+    remap: ['charisma', 'memory'],
+    fits: [crane],
+    goods: [GOODS.fleetStock, GOODS.products, GOODS.minerals],
+    valuables: { PLEX: 500, 'Skill Extractor': 3, 'Small Skill Injector': 6, Gila: 4 },
+    journal: ['sale', 'sale', 'sale', 'sale', 'purchase', 'purchase', 'purchase', 'brokerFee'],
+    turnover: 14e9,
+  },
+  industrialist: {
+    skillGroups: [...PILOTING, 'Production', 'Science', 'Resource Processing', 'Trade'],
+    remap: ['intelligence', 'memory'],
+    fits: [crane, orca, retriever],
+    goods: [GOODS.minerals, GOODS.materials, GOODS.products, GOODS.planetary],
+    hasBlueprints: true,
+    minedPerDay: 7e6,
+    journal: ['sale', 'sale', 'purchase', 'manufacturing', 'jobTax', 'copying', 'brokerFee'],
+    turnover: 5e9,
+  },
+  miner: {
+    skillGroups: [...PILOTING, 'Resource Processing', 'Drones'],
+    remap: ['memory', 'intelligence'],
+    fits: [hulk, retriever, venture],
+    goods: [GOODS.ores, GOODS.minerals],
+    minedPerDay: 42e6,
+    journal: ['sale', 'sale', 'sale', 'purchase', 'reprocessing', 'dailyGoal'],
+    turnover: 1.1e9,
+  },
+  farmer: {
+    skillGroups: [...PILOTING, 'Planet Management'],
+    remap: ['intelligence', 'memory'],
+    fits: [epithal, venture],
+    goods: [GOODS.planetary],
+    journal: ['sale', 'exportTax', 'exportTax', 'importTax', 'construction'],
+    turnover: 1.2e9,
+  },
+  hauler: {
+    skillGroups: [...PILOTING, 'Trade'],
+    remap: ['intelligence', 'perception'],
+    fits: [charon, crane],
+    goods: [GOODS.materials, GOODS.minerals],
+    journal: ['courierReward', 'courierReward', 'contractFee', 'purchase'],
+    turnover: 700e6,
+  },
+  explorer: {
+    skillGroups: [...PILOTING, 'Scanning', 'Electronic Systems', 'Drones'],
+    remap: ['intelligence', 'memory'],
+    fits: [astero, tristan],
+    goods: [GOODS.salvage],
+    journal: ['sale', 'sale', 'purchase', 'dailyGoal', 'cloneJump'],
+    turnover: 600e6,
+  },
+  newcomer: {
+    skillGroups: [...PILOTING, 'Drones', 'Gunnery'],
+    remap: ['perception', 'memory'],
+    fits: [vexor, tristan, venture],
+    goods: [GOODS.salvage, GOODS.ores],
+    minedPerDay: 1.5e6,
+    journal: ['bounty', 'mission', 'dailyGoal', 'skillBook', 'purchase', 'sale'],
+    turnover: 60e6,
+  },
+} satisfies Record<string, Career>;
+
+export const pickGood = (random: Random, { goods }: Pick<Career, 'goods'>) =>
+  random.pick(random.pick(goods));
