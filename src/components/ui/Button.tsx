@@ -59,7 +59,10 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size="sm" tone={tone} />
       )}
-      <AppText variant={text} align="center" style={[styles.label, { color }]}>
+      <AppText
+        variant={text}
+        align="center"
+        style={[styles.label, text === 'heading' && styles.lowered, { color }]}>
         {label}
       </AppText>
     </Tappable>
@@ -78,6 +81,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   primary: { minHeight: 48 },
-  fills: { flexGrow: 1, minWidth: '40%' },
+  fills: { flex: 1, minWidth: '40%' },
   label: { flexShrink: 1 },
+  // Oxanium sits high in its line.
+  lowered: { paddingTop: space.xxs },
 });

@@ -50,7 +50,7 @@ export function Card({
 
 const styles = StyleSheet.create({
   card: { backgroundColor: palette.card, borderWidth: 1, borderRadius: radius.md },
-  padded: { padding: space.md, gap: space.xs },
+  padded: { paddingHorizontal: space.md, paddingVertical: 10, gap: space.xs },
   flush: { overflow: 'hidden' },
   pressed: { backgroundColor: palette.cardPressed },
 });

@@ -18,11 +18,10 @@ const UNIT_SCALE = 0.5;
 const CARD_MARGINS = 2 * (space.gutter + space.md);
 
 /** A screen's headline figure. It shrinks to keep every digit on one line. */
-export function Figure({ label, value, unit, tone = 'isk', testID }: FigureProps) {
+export function Figure({ label, value, unit = '', tone = 'isk', testID }: FigureProps) {
   const screen = useWindowDimensions();
   const { width, onLayout } = useMeasuredWidth();
-  const suffix = unit ? ` ${unit}` : '';
-  const ems = (value.length + suffix.length * UNIT_SCALE) * DIGIT_WIDTH;
+  const ems = (value.length + unit.length * UNIT_SCALE) * DIGIT_WIDTH;
   const fontSize = Math.min(
     typeScale.hero.fontSize * Math.min(screen.fontScale, MAX_FONT_SCALE),
     (width || screen.width - CARD_MARGINS) / ems
@@ -41,8 +40,8 @@ export function Figure({ label, value, unit, tone = 'isk', testID }: FigureProps
         allowFontScaling={false}
         testID={testID}
         style={{ fontSize, lineHeight: fontSize * 1.25 }}>
-        {value}
-        <Text style={{ fontSize: fontSize * UNIT_SCALE }}>{suffix}</Text>
+        {unit ? `${value} ` : value}
+        <Text style={{ fontSize: fontSize * UNIT_SCALE }}>{unit}</Text>
       </AppText>
     </View>
   );

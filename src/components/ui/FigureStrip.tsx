@@ -24,7 +24,10 @@ export function FigureStrip({
   return (
     <Card style={styles.strip} testID={testID}>
       {figures.map((figure) => (
-        <View key={figure.label} accessible style={[styles.cell, columns === 2 && styles.half]}>
+        <View
+          key={figure.label}
+          accessible
+          style={[styles.cell, columns === 2 && styles.half, columns === 3 && styles.third]}>
           <AppText variant="caption" tone="muted">
             {figure.label}
           </AppText>
@@ -43,8 +46,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: 0,
     rowGap: space.sm,
-    paddingVertical: 10,
   },
   cell: { flexGrow: 1, maxWidth: '100%', paddingRight: space.sm, gap: 1 },
+  third: { minWidth: '31%' },
   half: { flexGrow: 0, minWidth: '49%' },
 });

@@ -10,26 +10,30 @@ export interface PillProps {
   testID?: string;
 }
 
-/** A state in a word. Place it in a row, where it keeps its own width. */
+/** A state in a word. It keeps its own width, in a row or a column. */
 export function Pill({ label, tone, icon, testID }: PillProps) {
   return (
-    <View
-      testID={testID}
-      style={[styles.pill, { backgroundColor: wash(tone), borderColor: rim(tone) }]}>
-      {icon && <Icon name={icon} size="xs" tone={tone} />}
-      <AppText variant="tag" tone={tone} numberOfLines={1} style={styles.label}>
-        {label}
-      </AppText>
+    <View style={styles.slot}>
+      {' '}
+      <View
+        testID={testID}
+        style={[styles.pill, { backgroundColor: wash(tone), borderColor: rim(tone) }]}>
+        {icon && <Icon name={icon} size="xs" tone={tone} />}
+        <AppText variant="tag" tone={tone} numberOfLines={1} style={styles.label}>
+          {label}
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  slot: { flexDirection: 'row', maxWidth: '100%' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    maxWidth: '100%',
+    flexShrink: 1,
     paddingHorizontal: space.sm,
     paddingVertical: space.xxs,
     borderWidth: 1,

@@ -59,7 +59,7 @@ export function RowContent({
           </View>
           {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
           {value || subValue ? (
-            <View style={styles.values}>
+            <View style={[styles.values, Boolean(trailing) && styles.column]}>
               {value ? (
                 <AppText
                   variant={valueTone ? 'strong' : 'detail'}
@@ -107,4 +107,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   values: { flexShrink: 1 },
+  // Wide enough for a span, so that the pips before it line up from row to row.
+  column: { minWidth: 52 },
 });

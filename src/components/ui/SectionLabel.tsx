@@ -17,7 +17,7 @@ export function SectionLabel({ label, tone = 'accent', trailing }: SectionLabelP
         {label}
       </AppText>
       {typeof trailing === 'string' ? (
-        <AppText variant="tag" tone="soft">
+        <AppText variant="detail" tone="soft">
           {trailing}
         </AppText>
       ) : (

@@ -60,7 +60,7 @@ export function TileGrid({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  tile: { flexGrow: 1, gap: space.xxs },
+  tile: { flexGrow: 1, gap: space.xxs, paddingVertical: space.gutter },
   heading: { marginBottom: space.sm },
   title: { flexShrink: 1 },
 });
