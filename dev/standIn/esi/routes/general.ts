@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import { TYPE } from '@/features/gameData/ids';
 import { DAY, gameDay } from '@/features/time';
 import { resolveNames } from '../../universe/names';
 import { esiTime } from '../../world/esiTime';
@@ -10,7 +11,7 @@ import type { Call, EsiRoute } from '../route';
 import { lastRestart } from '../snapshots';
 
 const LARGEST_NAMEABLE_ID = 2 ** 31 - 1;
-const PLEX = { typeId: 44992, regionId: 19000001, price: 5_000_000 };
+const PLEX = { typeId: TYPE.plex, regionId: 19000001, price: 5_000_000 };
 
 function names({ world, ids }: Call) {
   if (ids.some((id) => id > LARGEST_NAMEABLE_ID))
