@@ -68,7 +68,7 @@ export function Picker<Value extends OptionValue>({
       label={chosen ? t('common.labelled', { label, value: chosen.label }) : label}
       onPress={open}
       testID={testID}
-      style={[styles.trigger, !children && rowStyles.row]}>
+      style={[styles.trigger, !children && rowStyles.row, opensAtRight && styles.triggerAtRight]}>
       {children ?? (
         <>
           <RowContent title={label} value={chosen?.label} valueTone="accent" />
@@ -131,6 +131,7 @@ export function Picker<Value extends OptionValue>({
 
 const styles = StyleSheet.create({
   trigger: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
+  triggerAtRight: { alignItems: 'flex-end' },
   hidden: { display: 'none' },
   search: { padding: space.sm },
   menu: {

@@ -14,7 +14,6 @@ export interface PillProps {
 export function Pill({ label, tone, icon, testID }: PillProps) {
   return (
     <View style={styles.slot}>
-      {' '}
       <View
         testID={testID}
         style={[styles.pill, { backgroundColor: wash(tone), borderColor: rim(tone) }]}>

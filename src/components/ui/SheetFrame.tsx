@@ -65,6 +65,14 @@ export function SheetFrame({
     return () => listener.remove();
   }, [isOpen, onClose]);
 
+  // A sheet that is unmounted while open slides away, and must not then report a close.
+  useEffect(
+    () => () => {
+      isPresented.current = false;
+    },
+    []
+  );
+
   function reportDismissal() {
     if (!isPresented.current) return;
     isPresented.current = false;
