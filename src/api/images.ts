@@ -1,18 +1,15 @@
 import type { OwnerKind } from '@/features/owners';
 
-const SERVED_SIZES = [32, 64, 128, 256, 512];
-const LARGEST = 1024;
+type Pixels = 32 | 64 | 128 | 256 | 512 | 1024;
 
-/** Blueprints have no `icon`, and only ships and the like have a `render`. */
-export type TypePicture = 'icon' | 'render' | 'bp' | 'bpc' | 'relic';
-
-const sizeFor = (pixels: number) => SERVED_SIZES.find((size) => size >= pixels) ?? LARGEST;
+/** Blueprints and relics have no `icon`, and only ships and the like have a `render`. */
+type TypePicture = 'icon' | 'render' | 'bp' | 'bpc' | 'relic';
 
 export function createImages(url: string) {
   return {
-    owner: (kind: OwnerKind, id: number, pixels: number) =>
-      `${url}/${kind}s/${id}/${kind === 'character' ? 'portrait' : 'logo'}?size=${sizeFor(pixels)}`,
-    type: (id: number, picture: TypePicture, pixels: number) =>
-      `${url}/types/${id}/${picture}?size=${sizeFor(pixels)}`,
+    owner: (kind: OwnerKind, id: number, size: Pixels) =>
+      `${url}/${kind}s/${id}/${kind === 'character' ? 'portrait' : 'logo'}?size=${size}`,
+    type: (id: number, picture: TypePicture, size: Pixels) =>
+      `${url}/types/${id}/${picture}?size=${size}`,
   };
 }

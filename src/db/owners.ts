@@ -4,7 +4,7 @@ import { idList } from './bulk';
 import type { Db } from './tables';
 
 /** Characters by name, then corporations. */
-export function listOwners(db: Db): Promise<(Owner & { isSignedOut: 0 | 1 | null })[]> {
+export function listOwners(db: Db): Promise<Owner[]> {
   return db
     .selectFrom('owners')
     .leftJoin('characters', 'characters.id', 'owners.id')

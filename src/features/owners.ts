@@ -4,6 +4,8 @@ export interface Owner {
   id: number;
   kind: OwnerKind;
   name: string;
+  /** Null for a corporation. */
+  isSignedOut: 0 | 1 | null;
 }
 
 /** Whose rows a list shows. Null is everyone. */
