@@ -1,1 +1,1 @@
-export { Slot as default } from 'expo-router';
+export { DrawerLayout as default } from '@/components/shell/DrawerLayout';

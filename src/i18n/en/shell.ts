@@ -1,1 +1,45 @@
-export const shell = {};
+export const shell = {
+  appName: 'Muster',
+  openMenu: 'Open menu',
+  closeMenu: 'Close menu',
+  back: 'Back',
+  switchCharacter: 'Switch character',
+  destinations: {
+    roster: 'Roster',
+    agenda: 'Agenda',
+    stats: 'Global Stats',
+    skills: 'Skills',
+    ships: 'Ships',
+    killmails: 'Killmails',
+    corporations: 'Corporations',
+    settings: 'Settings',
+  },
+  owners: {
+    title: 'Show owners',
+    all: 'All owners',
+    some: '%{count} owners',
+    showAll: 'Show everyone',
+    find: 'Find an owner',
+    spoken: 'Owners: %{choice}',
+  },
+  syncFailed: '%{section} did not sync for %{owners}',
+  saveFailed: 'That could not be saved. Nothing was changed.',
+  noCharacters: {
+    title: 'No characters yet',
+    message: 'This fills in once a character has signed in.',
+  },
+  notFound: {
+    title: 'Not found',
+    heading: 'Nothing on scan',
+    message: 'This link leads to something that is not on this device, or no longer is.',
+  },
+  goToRoster: 'Go to the Roster',
+  assetSafety: 'Asset Safety',
+  unknown: {
+    type: 'Unknown item',
+    skill: 'Unknown skill',
+    party: 'Unknown',
+    place: 'Unknown location',
+    structure: 'Unknown structure',
+  },
+};

@@ -1,0 +1,3 @@
+export { PlaceName } from './PlaceName';
+export { Portrait } from './Portrait';
+export { TypeIcon } from './TypeIcon';
