@@ -2,6 +2,17 @@ import { roster } from './001-roster';
 import { gameData } from './002-gameData';
 import { sync } from './003-sync';
 import { character } from './004-character';
+import { assets } from './005-assets';
+import { wealth } from './006-wealth';
+import { wallet } from './007-wallet';
+import { orders } from './008-orders';
+import { contracts } from './009-contracts';
+import { industry } from './010-industry';
+import { mining } from './011-mining';
+import { planets } from './012-planets';
+import { plans } from './013-plans';
+import { topUp } from './014-topUp';
+import { killmails } from './015-killmails';
 
 /** Run in name order. A released migration never changes: add the next number. */
 export const migrations = {
@@ -9,4 +20,15 @@ export const migrations = {
   '002-gameData': gameData,
   '003-sync': sync,
   '004-character': character,
+  '005-assets': assets,
+  '006-wealth': wealth,
+  '007-wallet': wallet,
+  '008-orders': orders,
+  '009-contracts': contracts,
+  '010-industry': industry,
+  '011-mining': mining,
+  '012-planets': planets,
+  '013-plans': plans,
+  '014-topUp': topUp,
+  '015-killmails': killmails,
 };

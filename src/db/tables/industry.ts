@@ -1,0 +1,1 @@
+export type IndustryTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type KillmailTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type MiningTables = Record<never, never>;

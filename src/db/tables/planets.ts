@@ -1,0 +1,1 @@
+export type PlanetTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type TopUpTables = Record<never, never>;

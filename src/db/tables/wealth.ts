@@ -1,0 +1,1 @@
+export type WealthTables = Record<never, never>;
