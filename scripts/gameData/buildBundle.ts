@@ -1,21 +1,28 @@
 import { createHash } from 'node:crypto';
 import { mapValues, sortBy } from 'es-toolkit';
 import type { Bundle, BundleRows, Edition, PackedTable } from '@/features/gameData/bundle';
-import { CATEGORY, TYPE } from '@/features/gameData/ids';
+import { CATEGORY, GROUP, TYPE } from '@/features/gameData/ids';
 import { typeRows, type GameType } from '@/features/gameData/typeRows';
 import { readRecords, type StaticDataSource } from './staticData';
 
-// Unpublished, yet met on killmails, in hangars and on colonies.
+// Players meet unpublished types of these: NPC ships, retired modules, expired boosters.
 const ALWAYS_KEPT_CATEGORIES = new Set<number>([
   CATEGORY.ship,
+  CATEGORY.module,
+  CATEGORY.charge,
   CATEGORY.npc,
+  CATEGORY.drone,
+  CATEGORY.implant,
   CATEGORY.planetaryFacility,
   CATEGORY.orbital,
 ]);
 const ALWAYS_KEPT_TYPES = new Set<number>(Object.values(TYPE));
 
-const isKept = ({ id, categoryId, isPublished }: GameType) =>
-  isPublished || ALWAYS_KEPT_CATEGORIES.has(categoryId) || ALWAYS_KEPT_TYPES.has(id);
+const isKept = ({ id, groupId, categoryId, isPublished }: GameType) =>
+  isPublished ||
+  ALWAYS_KEPT_CATEGORIES.has(categoryId) ||
+  groupId === GROUP.planet ||
+  ALWAYS_KEPT_TYPES.has(id);
 
 function lookUp<Value>(values: Map<number, Value>, id: number, what: string): Value {
   const value = values.get(id);

@@ -15,11 +15,16 @@ const bundled: GameDataSource = {
   load: async () => (await import('~/assets/gameData/tables.json')).default,
 };
 
-function writeTable(db: Db, table: BundleTable, { columns, rows }: PackedTable) {
+async function writeTable(db: Db, table: BundleTable, { columns, rows }: PackedTable) {
+  if (rows.length === 0) return;
   const names = sql.join(columns.map((column) => sql.id(column)));
-  const cells = sql.raw(columns.map((_, index) => `value ->> '$[${index}]'`).join(', '));
-  return sql`insert or replace into ${sql.table(table)} (${names})
-    select ${cells} from json_each(${JSON.stringify(rows)})`.execute(db);
+  const cells = sql.raw(columns.map((_, index) => `cells ->> '$[${index}]'`).join(', '));
+  // As JSONB, a row is parsed once however many cells are read from it.
+  await sql`insert or replace into ${sql.table(table)} (${names})
+    with given as materialized (
+      select jsonb(value) as cells from json_each(${JSON.stringify(rows)})
+    )
+    select ${cells} from given`.execute(db);
 }
 
 // Replacing rows by key would leave behind a requirement or a bonus that a type has lost.

@@ -22,7 +22,7 @@ export const CATEGORY = {
   fighter: 87,
 } as const;
 
-export const GROUP = { mineral: 18, capsule: 29 } as const;
+export const GROUP = { planet: 7, mineral: 18, capsule: 29 } as const;
 
 /** The containers that a player can name. */
 export const CONTAINER_GROUPS: readonly number[] = [12, 340, 448, 649];
