@@ -7,6 +7,7 @@ import type { Random } from './random';
 import { WORK_FITS } from './workFits';
 
 export interface Career {
+  /** The first is the speciality. */
   skillGroups: string[];
   /** The two attributes that the remap favours. */
   remap: [Attribute, Attribute];
@@ -28,7 +29,7 @@ const { rifter, tristan, sabre, caracal, vexor, ishtar, hurricane, paladin } = C
 const { astero, venture, retriever, hulk, orca, epithal, crane, charon } = WORK_FITS;
 
 const PILOTING = ['Navigation', 'Engineering', 'Shields', 'Armor', 'Targeting'];
-const COMBAT = [...PILOTING, 'Spaceship Command', 'Gunnery', 'Missiles', 'Drones', 'Rigging'];
+const COMBAT = ['Gunnery', 'Spaceship Command', 'Missiles', 'Drones', 'Rigging', ...PILOTING];
 
 export const CAREERS = {
   veteran: {
@@ -50,16 +51,16 @@ export const CAREERS = {
     turnover: 900e6,
   },
   trader: {
-    skillGroups: [...PILOTING, 'Trade', 'Social'],
+    skillGroups: ['Trade', 'Social', ...PILOTING],
     remap: ['charisma', 'memory'],
     fits: [crane],
-    goods: [GOODS.fleetStock, GOODS.products, GOODS.minerals],
+    goods: [GOODS.luxuries, GOODS.fleetStock, GOODS.products, GOODS.minerals],
     valuables: { PLEX: 500, 'Skill Extractor': 3, 'Small Skill Injector': 6, Gila: 4 },
     journal: ['sale', 'sale', 'sale', 'sale', 'purchase', 'purchase', 'purchase', 'brokerFee'],
     turnover: 14e9,
   },
   industrialist: {
-    skillGroups: [...PILOTING, 'Production', 'Science', 'Resource Processing', 'Trade'],
+    skillGroups: ['Production', 'Science', 'Resource Processing', 'Trade', ...PILOTING],
     remap: ['intelligence', 'memory'],
     fits: [crane, orca, retriever],
     goods: [GOODS.minerals, GOODS.materials, GOODS.products, GOODS.planetary],
@@ -69,7 +70,7 @@ export const CAREERS = {
     turnover: 5e9,
   },
   miner: {
-    skillGroups: [...PILOTING, 'Resource Processing', 'Drones'],
+    skillGroups: ['Resource Processing', 'Drones', ...PILOTING],
     remap: ['memory', 'intelligence'],
     fits: [hulk, retriever, venture],
     goods: [GOODS.ores, GOODS.minerals],
@@ -78,7 +79,7 @@ export const CAREERS = {
     turnover: 1.1e9,
   },
   farmer: {
-    skillGroups: [...PILOTING, 'Planet Management'],
+    skillGroups: ['Planet Management', ...PILOTING],
     remap: ['intelligence', 'memory'],
     fits: [epithal, venture],
     goods: [GOODS.planetary],
@@ -86,7 +87,7 @@ export const CAREERS = {
     turnover: 1.2e9,
   },
   hauler: {
-    skillGroups: [...PILOTING, 'Trade'],
+    skillGroups: ['Trade', ...PILOTING],
     remap: ['intelligence', 'perception'],
     fits: [charon, crane],
     goods: [GOODS.materials, GOODS.minerals],
@@ -94,7 +95,7 @@ export const CAREERS = {
     turnover: 700e6,
   },
   explorer: {
-    skillGroups: [...PILOTING, 'Scanning', 'Electronic Systems', 'Drones'],
+    skillGroups: ['Scanning', 'Electronic Systems', 'Drones', ...PILOTING],
     remap: ['intelligence', 'memory'],
     fits: [astero, tristan],
     goods: [GOODS.salvage],
@@ -102,7 +103,7 @@ export const CAREERS = {
     turnover: 600e6,
   },
   newcomer: {
-    skillGroups: [...PILOTING, 'Drones', 'Gunnery'],
+    skillGroups: ['Drones', 'Gunnery', ...PILOTING],
     remap: ['perception', 'memory'],
     fits: [vexor, tristan, venture],
     goods: [GOODS.salvage, GOODS.ores],

@@ -1,5 +1,7 @@
 import { round } from 'es-toolkit';
+import { CATEGORY } from '@/features/gameData/ids';
 import type { Price } from '../types';
+import { typeWithId } from './catalogue';
 import type { Random } from './random';
 
 // Each kind starts at about the size that its ids have in the game.
@@ -15,6 +17,8 @@ const FIRST_IDS = {
   clone: 61_000_000,
   killmail: 131_000_000,
 };
+
+const SOLD_BY_THE_PIECE: number[] = [CATEGORY.ship, CATEGORY.module, CATEGORY.drone];
 
 /** What every part of the generator works from. */
 export interface Context {
@@ -42,8 +46,12 @@ export const isk = (amount: number) => round(amount, 2);
 /** A figure as a player would type it. The market itself allows four significant digits. */
 export const roundFigure = (amount: number, digits = 2) => isk(Number(amount.toPrecision(digits)));
 
-export const quantityWorth = ({ priceOf }: Context, typeId: number, worth: number) =>
-  Math.max(1, Math.round(worth / priceOf(typeId)));
+export function quantityWorth({ priceOf }: Context, typeId: number, worth: number): number {
+  const quantity = worth / priceOf(typeId);
+  // Minerals come by the million, but nobody deals in thousands of one cheap module.
+  const isBulk = !SOLD_BY_THE_PIECE.includes(typeWithId(typeId).categoryId);
+  return Math.max(1, Math.round(isBulk ? quantity : Math.min(quantity, 4 * Math.sqrt(quantity))));
+}
 
 export const times = <Item>(count: number, make: (index: number) => Item) =>
   Array.from({ length: count }, (_, index) => make(index));

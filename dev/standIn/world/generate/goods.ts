@@ -35,6 +35,7 @@ export const GOODS = {
   loot: publishedTypes
     .filter((type) => EQUIPMENT.includes(type.categoryId) && (type.volume ?? 0) <= 50)
     .filter((type) => type.metaGroupId === META.techOne || type.metaGroupId === META.techTwo)
+    .filter((type) => !/^(Capital|Civilian) | XL /.test(type.name))
     .map((type) => type.id),
   fleetStock: uniq(
     Object.values(COMBAT_FITS)
@@ -42,6 +43,7 @@ export const GOODS = {
       .flatMap(itemsOf)
       .map((item) => item.typeId)
   ),
+  luxuries: inGroups('Assault Frigate', 'Interceptor', 'Tactical Destroyer', 'Cyber Learning'),
   products: PRODUCTS.map(idOf),
   minerals: ['Tritanium', 'Pyerite', 'Mexallon', 'Isogen', 'Nocxium', 'Zydrine', 'Megacyte'].map(
     idOf

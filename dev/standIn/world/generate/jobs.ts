@@ -25,7 +25,12 @@ const CORPORATION_LINES = alternating(4);
 export const MAX_JOBS = OWN_LINES.length;
 
 const INVENTIONS = ['Hobgoblin', 'Hammerhead', 'Damage Control', 'Large Shield Extender'];
-const REACTIONS = ['Crystalline Carbonide', 'Fernite Carbide', 'Sylramic Fibers', 'Titanium Carbide'];
+const REACTIONS = [
+  'Crystalline Carbonide',
+  'Fernite Carbide',
+  'Sylramic Fibers',
+  'Titanium Carbide',
+];
 const STUDIES = [ACTIVITY.invention, ACTIVITY.material, ACTIVITY.copying, ACTIVITY.time];
 
 const WORK: Record<Line, (context: Context, index: number) => Work> = {

@@ -47,7 +47,7 @@ function typicalPrice(type: Type): number {
       return type.metaGroupId === META.faction ? hull * 2.5 + 15e6 : hull;
     }
     case CATEGORY.module:
-      return volume >= 1000
+      return volume >= 1000 || type.name.startsWith('Capital ')
         ? 40e6 * Math.sqrt(metaFactor)
         : 35_000 * Math.sqrt(volume) * metaFactor;
     case CATEGORY.drone:

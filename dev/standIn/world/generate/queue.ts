@@ -1,11 +1,10 @@
-import { sortBy, sumBy } from 'es-toolkit';
+import { inRange, sumBy } from 'es-toolkit';
 import { MINUTE, SECOND } from '@/features/time';
 import { esiTime } from '../esiTime';
 import type { Attributes, QueueEntry } from '../types';
 import { requirementsOf, skillWithId } from './catalogue';
 import type { Context } from './context';
 import type { Profile } from './profile';
-import { nth } from './random';
 import { levelCap, syllabusOf } from './skills';
 import { pointsAt, pointsBefore, pointsOf, train, type Sheet, type Step } from './skillSheet';
 
@@ -18,19 +17,13 @@ function trainingTime({ isAlpha }: Profile, attributes: Attributes, step: Step) 
   return Math.ceil(time / SECOND) * SECOND;
 }
 
-/** The levels that the pilot would train next, for as long as the career has any. */
-function* nextSteps({ random }: Context, profile: Profile, sheet: Sheet): Generator<Step> {
-  const planned = new Map(sheet);
-  const syllabus = syllabusOf(profile);
+/** The levels that the pilot could start now. */
+function openSteps(profile: Profile, syllabus: number[], sheet: Sheet): Step[] {
   const isUsable = (step: Step) => step.level <= levelCap(profile, step.skillId);
-  const isMet = (step: Step) => isUsable(step) && step.level <= (planned.get(step.skillId) ?? 0);
-  for (;;) {
-    const open = syllabus
-      .map((skillId) => ({ skillId, level: (planned.get(skillId) ?? 0) + 1 }))
-      .filter((step) => isUsable(step) && requirementsOf(step.skillId).every(isMet));
-    if (open.length === 0) return;
-    yield* train(planned, nth(sortBy([random.pick(open), random.pick(open)], [pointsOf]), 0));
-  }
+  const isMet = (step: Step) => isUsable(step) && step.level <= (sheet.get(step.skillId) ?? 0);
+  return syllabus
+    .map((skillId) => ({ skillId, level: (sheet.get(skillId) ?? 0) + 1 }))
+    .filter((step) => isUsable(step) && requirementsOf(step.skillId).every(isMet));
 }
 
 /**
@@ -48,9 +41,17 @@ export function generateQueue(
 
   const steps: (Step & { time: number })[] = [];
   const timeFrom = (index: number) => sumBy(steps.slice(index), (step) => step.time);
-  for (const step of nextSteps(context, profile, sheet)) {
-    steps.push({ ...step, time: trainingTime(profile, attributes, step) });
-    if (timeFrom(unapplied) > Math.max(endsIn, 0) || steps.length === MAX_ENTRIES) break;
+  const planned = new Map(sheet);
+  const syllabus = syllabusOf(profile);
+  while (timeFrom(unapplied) <= Math.max(endsIn, 0) && steps.length < MAX_ENTRIES) {
+    const choices = context.random
+      .sample(openSteps(profile, syllabus, planned), 8)
+      .map((step) => ({ ...step, time: trainingTime(profile, attributes, step) }));
+    // Neither one level that fills the whole queue, nor dozens that take minutes.
+    const step = choices.find(({ time }) => inRange(Math.abs(endsIn) / time, 3, 200)) ?? choices[0];
+    if (!step) break;
+    train(planned, step);
+    steps.push(step);
   }
 
   const end = context.now + Math.min(endsIn, timeFrom(unapplied));

@@ -7,6 +7,7 @@ import { times, type Context } from './context';
 import { itemsOf } from './fit';
 import { slotsNeeded } from './jobs';
 import type { Profile } from './profile';
+import { nth } from './random';
 import { pointsAt, pointsOf, train, type Sheet, type Step } from './skillSheet';
 
 const OUT_OF_REACH =
@@ -66,10 +67,12 @@ export function generateSheet({ random }: Context, profile: Profile, implants: n
   const sheet: Sheet = new Map();
   for (const essential of essentials(profile, implants)) train(sheet, essential);
 
+  const specialities = typesInGroup(nth(profile.career.skillGroups, 0)).map((skill) => skill.id);
   const wishes = syllabusOf(profile)
-    .filter(() => random.chance(0.8))
+    .filter((skillId) => specialities.includes(skillId) || random.chance(0.85))
     .flatMap((skillId) => {
-      const reluctance = random.around(skillWithId(skillId).rank, 6);
+      const keenness = specialities.includes(skillId) ? 4 : 1;
+      const reluctance = random.around(skillWithId(skillId).rank / keenness, 5);
       return times(levelCap(profile, skillId), (below) => ({
         ...step(skillId, below + 1),
         order: reluctance * 1.8 ** below,
