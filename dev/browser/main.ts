@@ -1,25 +1,30 @@
+// First, because it tidies the address that expo-router reads as it loads.
+import { launch } from './launch';
+import { once } from 'es-toolkit';
 import { registerRootComponent } from 'expo';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { openCore, type Core } from '@/bootstrap/core';
 import { start } from '@/bootstrap/start';
 import { palette } from '@/design/tokens';
+import { createHandle } from './handle';
 import { becomeOnlyTab } from './onlyTab';
 import { browserServices } from './services';
-import { handOverCallback } from './signInBrowser';
 
 async function mountApp() {
   await becomeOnlyTab();
-  start(browserServices);
+  const app = start(browserServices) as unknown as { open(): Promise<Core> } | undefined;
+  window.muster = createHandle(app?.open ?? once(() => openCore(browserServices)));
+  // Those on the roster too, since a restarted stand-in no longer knows their tokens.
+  if (launch.wantsFleet) await window.muster.signIn();
 }
 
-function mountGallery() {
-  const { Gallery } = require.context(
-    '..',
-    true,
-    /gallery\/Gallery\.tsx$/
-  )('./gallery/Gallery.tsx');
+async function mountGallery() {
+  const { Gallery } = await import('../gallery/Gallery');
   registerRootComponent(Gallery);
 }
 
 Object.assign(document.documentElement.style, { background: palette.sky, colorScheme: 'dark' });
 
-if (new URLSearchParams(location.search).has('gallery')) mountGallery();
-else if (!handOverCallback()) void mountApp();
+// The sign-in popup only hands its callback to the app's tab.
+if (launch.callback && window.opener) maybeCompleteAuthSession();
+else void (launch.wantsGallery ? mountGallery() : mountApp());

@@ -1,26 +1,12 @@
-import { maybeCompleteAuthSession } from 'expo-web-browser';
 import type { SignInBrowser } from '@/platform/ports';
 import { createSignInBrowser } from '@/platform/signInBrowser';
-
-const callbackUrl = `${location.origin}/callback`;
-const launchCallback = location.href.startsWith(callbackUrl) ? location.href : null;
+import { CALLBACK_URL, launch } from './launch';
 
 export const signInBrowser: SignInBrowser = {
-  ...createSignInBrowser(callbackUrl),
-  // A link reaches a page only by loading it.
+  ...createSignInBrowser(CALLBACK_URL),
+  // A link reaches a page only by loading it, as on a phone that killed the app mid sign-in.
   onCallback(listener) {
-    if (launchCallback) listener(launchCallback);
+    if (launch.callback) listener(launch.callback);
     return () => {};
   },
 };
-
-/**
- * In the sign-in popup, hands the callback to the app's tab and returns true. Anywhere else the
- * callback has launched the app, as on a phone that killed it mid sign-in, and must reach no route.
- */
-export function handOverCallback(): boolean {
-  if (!launchCallback) return false;
-  if (window.opener && maybeCompleteAuthSession().type === 'success') return true;
-  history.replaceState(null, '', '/');
-  return false;
-}
