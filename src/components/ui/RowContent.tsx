@@ -96,8 +96,15 @@ export const rowStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   body: { flex: 1, gap: 6 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1, minWidth: '30%' },
+  // A figure too long to sit beside the words drops under them, and so is never split.
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.md,
+  },
+  words: { flexGrow: 1, flexBasis: '34%' },
   trailing: {
     flexDirection: 'row',
     flexShrink: 1,
@@ -106,7 +113,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: space.sm,
   },
-  values: { flexShrink: 1 },
+  values: { maxWidth: '100%' },
   // Wide enough for a span, so that the pips before it line up from row to row.
   column: { minWidth: 52 },
 });
