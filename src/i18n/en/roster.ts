@@ -1,1 +1,58 @@
-export const roster = {};
+export const roster = {
+  characters: { one: '1 character', other: '%{count} characters' },
+  empty: {
+    title: 'Muster your pilots',
+    message:
+      'Sign in with EVE Online to see every character’s training, wallet and assets together. It all stays on this device.',
+    action: 'Add your first character',
+  },
+  add: 'Add a character',
+  find: 'Find a character',
+  wealth: 'Wealth',
+  skillPoints: 'Skill points',
+  alerts: { one: '1 alert', other: '%{count} alerts' },
+  sort: {
+    title: 'Sort the roster',
+    name: { label: 'Name', detail: 'A to Z' },
+    skillPoints: { label: 'Skill points', detail: 'Most first' },
+    wallet: { label: 'Wallet', detail: 'Richest first' },
+    trainingEnd: { label: 'Training end', detail: 'Not training first, then the next to finish' },
+    manual: { label: 'My order', detail: 'As you arranged them' },
+  },
+  arrange: {
+    open: 'Arrange my order',
+    hint: 'Drag a character by its handle, or use the arrows.',
+    up: 'Move %{name} up',
+    down: 'Move %{name} down',
+  },
+  remove: {
+    action: 'Remove %{name}',
+    title: 'Remove %{name}?',
+    message:
+      'Its sign-in and everything saved about it will be deleted from this device, including history that the game no longer keeps. Nothing changes in the game.',
+    done: '%{name} was removed',
+  },
+  sync: {
+    syncing: 'Syncing',
+    firstSync: 'Syncing…',
+    notSynced: 'Not synced yet',
+    signedOut: 'The sign-in for %{name} has expired',
+    reauthorise: 'Re-authorise',
+    reauthoriseNamed: 'Re-authorise %{name}',
+  },
+  training: {
+    title: 'Training',
+    share: '%{training} of %{total}',
+    states: { training: 'Training', paused: 'Paused', idle: 'Idle', lapsed: 'Lapsed' },
+    tally: { lapsed: '%{number} lapsed', idle: '%{number} idle', paused: '%{number} paused' },
+    stoppedFor: 'for %{span}',
+    emptyQueue: 'Empty queue',
+    queued: '%{number} queued',
+    skills: { one: '1 skill', other: '%{count} skills' },
+    nextEnd: 'Next queue ends %{when}',
+    nextEndLabel: 'Next queue end',
+    combinedRate: 'Combined rate',
+    stopped: 'Not training',
+    running: 'By queue end',
+  },
+};
