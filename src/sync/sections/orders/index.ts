@@ -1,3 +1,4 @@
 import type { Section } from '../../section';
+import { openOrders, orderHistory } from './orders';
 
-export const orderSections: Section[] = [];
+export const orderSections: Section[] = [openOrders, orderHistory];
