@@ -1,3 +1,47 @@
 import { statements } from './statements';
 
-export const assets = statements();
+const OWNER = 'ownerId integer not null references owners on delete cascade';
+
+export const assets = statements(
+  `create table inventories (
+    id integer primary key autoincrement,
+    ${OWNER},
+    isShown integer not null default 0,
+    itemCount integer not null default 0,
+    value real not null default 0,
+    priceEdition integer not null default 0,
+    flownShipId integer,
+    flownPlaceId integer
+  )`,
+  `create table hangars (
+    id integer primary key autoincrement,
+    inventoryId integer not null references inventories on delete cascade,
+    rootId integer not null,
+    placeId integer not null,
+    itemCount integer not null default 0,
+    value real not null default 0,
+    unique (inventoryId, rootId)
+  )`,
+  `create table assets (
+    hangarId integer not null references hangars on delete cascade,
+    position integer not null,
+    typeId integer not null,
+    quantity integer not null,
+    isCopy integer not null,
+    isAssembled integer not null,
+    itemId integer not null,
+    holderPosition integer,
+    insideCount integer not null,
+    flag text not null,
+    primary key (hangarId, position)
+  ) without rowid`,
+  `create table assetNames (
+    ${OWNER},
+    itemId integer not null,
+    name text,
+    searchableName text,
+    isRefused integer not null,
+    primary key (ownerId, itemId)
+  ) without rowid`,
+  `create table assetNameChecks (${OWNER} primary key, checkedAt integer not null)`
+);

@@ -1,1 +1,32 @@
-export const assets = {};
+export const assets = {
+  title: 'Assets',
+  sections: {
+    names: 'Ship and container names',
+    upkeep: 'Asset values',
+  },
+  compartments: {
+    high: 'High slot',
+    mid: 'Mid slot',
+    low: 'Low slot',
+    rig: 'Rig slot',
+    subsystem: 'Subsystem',
+    service: 'Service slot',
+    drones: 'Drone bay',
+    fighterTube: 'Fighter tube',
+    fighters: 'Fighter bay',
+    cargo: 'Cargo',
+    fleetHangar: 'Fleet hangar',
+    shipHangar: 'Ship maintenance bay',
+    escapeBay: 'Frigate escape bay',
+    fuel: 'Fuel bay',
+    mining: 'Mining hold',
+    minerals: 'Mineral hold',
+    ammunition: 'Ammunition hold',
+    planetary: 'Planetary hold',
+    specialHold: 'Special hold',
+    division: 'Division %{number}',
+    deliveries: 'Deliveries',
+    impounded: 'Impounded',
+    wardrobe: 'Wardrobe',
+  },
+};

@@ -1,3 +1,5 @@
 import type { Section } from '../../section';
+import { assets } from './assets';
+import { assetUpkeep } from './upkeep';
 
-export const assetSections: Section[] = [];
+export const assetSections: Section[] = [assets, assetUpkeep];

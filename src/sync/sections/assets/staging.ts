@@ -1,0 +1,50 @@
+import { chunk } from 'es-toolkit';
+import {
+  discardSomeOf,
+  findHiddenInventory,
+  openInventory,
+  showInventory,
+} from '@/db/assets/inventories';
+import { insertRows } from '@/db/bulk';
+import { mention } from '@/db/names/mentions';
+import type { Db } from '@/db/tables';
+import { isAboard } from '@/features/assets/compartments';
+import { stowByRoot, type ListedItem, type StowedItem } from '@/features/assets/tree';
+import type { Job } from '../../job';
+
+const ROWS_A_TRANSACTION = 5000;
+
+type StoringJob = Pick<Job, 'owner' | 'characterId' | 'db' | 'write'>;
+
+// A root with nothing but fittings and cargo is a ship, and asking its name would only be an error.
+const isAtAPlace = (items: StowedItem[]) =>
+  items.some(({ holderPosition, flag }) => holderPosition === null && !isAboard(flag));
+
+/** Writes an owner's goods out of sight, and returns the step that shows them. */
+export async function stageInventory(listed: ListedItem[], job: StoringJob) {
+  const byRoot = stowByRoot(listed);
+  const itemsAt = (rootId: number) => byRoot.get(rootId) ?? [];
+  const rootIds = [...byRoot.keys()];
+  const inventory = await job.write((tx) => openInventory(tx, job.owner.id, rootIds));
+
+  const rows = inventory.hangars.flatMap(({ id, rootId }) =>
+    itemsAt(rootId).map((item) => Object.assign(item, { hangarId: id }))
+  );
+  for (const batch of chunk(rows, ROWS_A_TRANSACTION)) {
+    await job.write((tx) => insertRows(tx, 'assets', batch));
+  }
+
+  const types = rows.map(({ typeId }) => typeId);
+  const places = rootIds.filter((rootId) => isAtAPlace(itemsAt(rootId)));
+  return async (tx: Db) => {
+    await showInventory(tx, job.owner.id, inventory.id);
+    await mention(tx, { types, places }, job.characterId);
+  };
+}
+
+export async function discardHiddenInventories(job: StoringJob): Promise<void> {
+  const id = await findHiddenInventory(job.db, job.owner.id);
+  if (id === undefined) return;
+  await job.write((tx) => discardSomeOf(tx, id));
+  return discardHiddenInventories(job);
+}
