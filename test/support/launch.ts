@@ -3,8 +3,6 @@ import { nodeServices, pickingPilot } from '~/dev/node/nodeServices';
 import { createVirtualClock } from '~/dev/node/virtualClock';
 import { createStandIn } from '~/dev/standIn/createStandIn';
 import { aWorld } from '~/dev/standIn/world/builders';
-import { insertRows } from '@/db/bulk';
-import { DIRECTOR_SCOPES } from '@/features/signIn/scopes';
 
 export const NOW = Date.parse('2027-01-08T15:00:00Z');
 
@@ -55,13 +53,11 @@ export async function launch({ world: given, signedIn, pageSize, ...fields } = {
       return outcome;
     },
 
-    async linkDirector(pilot) {
-      const { id, name } = world.corporations.find((each) => each.id === pilot.corporationId);
-      await app.signIn(pilot, { scopes: DIRECTOR_SCOPES });
-      await insertRows(app.db, 'owners', [{ id, name, kind: 'corporation' }]);
-      await insertRows(app.db, 'directors', [{ characterId: pilot.id, corporationId: id }]);
-      await app.sync();
-    },
+    linkDirector: (pilot, options) =>
+      app.signIn(pilot, {
+        intent: { kind: 'registerDirector', characterId: pilot.id },
+        ...options,
+      }),
 
     /** Lets time pass. Retries and other timers fire, but no new sync starts. */
     async advance(span) {

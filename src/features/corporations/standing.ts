@@ -14,13 +14,17 @@ export interface DirectorFacts {
 export type DirectorStanding =
   'acting' | 'left' | 'demoted' | 'signedOut' | 'missingScopes' | 'refused';
 
+export function holdsCorporationScopes(scopes: string): boolean {
+  return CORPORATION_SCOPES.every((scope) => scopes.includes(scope));
+}
+
 /** Only an acting director's token is sent to the corporation's routes. */
 export function standingOf(director: DirectorFacts): DirectorStanding {
   const { corporationId, currentCorporationId, refusedAt, rolesConfirmedAt } = director;
   if ((currentCorporationId ?? corporationId) !== corporationId) return 'left';
   if (director.isDirector === 0) return 'demoted';
   if (director.isSignedOut) return 'signedOut';
-  if (!CORPORATION_SCOPES.every((scope) => director.scopes.includes(scope))) return 'missingScopes';
+  if (!holdsCorporationScopes(director.scopes)) return 'missingScopes';
   // The game refuses a demoted director up to an hour before their roles say why.
   if (refusedAt !== null && refusedAt >= (rolesConfirmedAt ?? 0)) return 'refused';
   return 'acting';

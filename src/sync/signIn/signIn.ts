@@ -1,15 +1,22 @@
+import { createStore } from 'zustand/vanilla';
 import { Failure } from '@/api/failures';
 import type { GameApi } from '@/api/gameApi';
 import type { Services } from '@/bootstrap/services';
-import { enrolCharacter } from '@/db/roster';
+import { enrolCharacter, type SignedInCharacter } from '@/db/roster';
 import type { Db } from '@/db/tables';
-import type { SignInFault, SignInIntent, SignInOutcome } from '@/features/signIn/outcome';
-import { CHARACTER_SCOPES } from '@/features/signIn/scopes';
+import type {
+  FailedRegistration,
+  SignInFault,
+  SignInIntent,
+  SignInOutcome,
+} from '@/features/signIn/outcome';
 import type { Scheduler } from '../scheduler';
+import { checkCandidate, completeRegistration, scopesFor } from './directors';
 import { pendingSignInIn, type PendingSignIn } from './pendingSignIn';
 
 export interface SignInOptions {
   intent?: SignInIntent;
+  /** By default, those that the intent needs. */
   scopes?: readonly string[];
   /** A window without cookies, so that the game asks which account to use. */
   isPrivate?: boolean;
@@ -28,6 +35,21 @@ export function createSignIn(services: Services, api: GameApi, db: Db, sync: Sch
   const saved = pendingSignInIn(services.secrets);
   // Android delivers a callback twice, from the browser and as a link, but a code is good once.
   const finishing = new Map<string, Promise<SignInOutcome>>();
+  const tools = { api, db, sync };
+  const registration = createStore<{ failure: FailedRegistration | null }>(() => ({
+    failure: null,
+  }));
+
+  async function enrol(identity: SignedInCharacter, intent: SignInIntent): Promise<SignInOutcome> {
+    const { characterId, name } = identity;
+    const kind = await db.transaction().execute((tx) => enrolCharacter(tx, identity));
+    if (kind === 'rosterFull') {
+      await api.logins.forget(characterId);
+      return { kind: 'failed', fault: kind, intent };
+    }
+    void sync.refresh({ ownerIds: kind === 'added' ? [characterId] : null });
+    return { kind, characterId, name, intent };
+  }
 
   async function redeem(callbackUrl: string, pending: PendingSignIn): Promise<SignInOutcome> {
     const { intent } = pending;
@@ -41,16 +63,15 @@ export function createSignIn(services: Services, api: GameApi, db: Db, sync: Sch
 
     await saved.clear();
     const grant = await api.exchangeCode(code, pending.verifier);
-    const { characterId, name } = grant.identity;
     // This sign-in may have killed the character's old token, so the new one is saved first.
     await api.logins.adopt(grant);
-    const kind = await db.transaction().execute((tx) => enrolCharacter(tx, grant.identity));
-    if (kind === 'rosterFull') {
-      await api.logins.forget(characterId);
-      return { kind: 'failed', fault: kind, intent };
-    }
-    void sync.refresh({ ownerIds: kind === 'added' ? [characterId] : null });
-    return { kind, characterId, name, intent };
+    if (intent.kind !== 'registerDirector') return enrol(grant.identity, intent);
+
+    const { characterId, name } = grant.identity;
+    const obstacle = await completeRegistration(tools, intent.characterId, grant.identity);
+    void sync.refresh();
+    if (obstacle) return { kind: 'failed', fault: 'refused', obstacle, intent };
+    return { kind: 'renewed', characterId, name, intent };
   }
 
   function finish(callbackUrl: string, pending: PendingSignIn) {
@@ -64,31 +85,53 @@ export function createSignIn(services: Services, api: GameApi, db: Db, sync: Sch
     return outcome;
   }
 
+  async function begin({
+    intent = { kind: 'add' },
+    scopes,
+    isPrivate = false,
+    open = (url) => signInBrowser.open(url, { isPrivate }),
+  }: SignInOptions): Promise<SignInOutcome> {
+    if (!clientId) return { kind: 'failed', fault: 'noClientId', intent };
+    try {
+      const obstacle =
+        intent.kind === 'registerDirector' && (await checkCandidate(tools, intent.characterId));
+      if (obstacle) return { kind: 'failed', fault: 'refused', obstacle, intent };
+
+      const { url, state, verifier } = await signInBrowser.prepare({
+        authorizeUrl: api.authorizeUrl,
+        clientId,
+        scopes: scopes ?? (await scopesFor(db, intent)),
+      });
+      const pending = { state, verifier, intent };
+      await saved.save(pending);
+      const callbackUrl = await open(url);
+      return callbackUrl ? finish(callbackUrl, pending) : { kind: 'cancelled' };
+    } catch {
+      return { kind: 'failed', fault: 'browser', intent };
+    }
+  }
+
+  function noteRegistration(outcome: SignInOutcome) {
+    if (outcome.kind !== 'cancelled' && outcome.intent.kind === 'registerDirector') {
+      const { characterId } = outcome.intent;
+      registration.setState({
+        failure: outcome.kind === 'failed' ? { ...outcome, characterId } : null,
+      });
+    }
+    return outcome;
+  }
+
   return {
-    /** Signs one character in and starts its sync. */
-    async start({
-      intent = { kind: 'add' },
-      scopes = CHARACTER_SCOPES,
-      isPrivate = false,
-      open = (url) => signInBrowser.open(url, { isPrivate }),
-    }: SignInOptions = {}): Promise<SignInOutcome> {
-      if (!clientId) return { kind: 'failed', fault: 'noClientId', intent };
-      try {
-        const request = { authorizeUrl: api.authorizeUrl, clientId, scopes };
-        const { url, state, verifier } = await signInBrowser.prepare(request);
-        const pending = { state, verifier, intent };
-        await saved.save(pending);
-        const callbackUrl = await open(url);
-        return callbackUrl ? finish(callbackUrl, pending) : { kind: 'cancelled' };
-      } catch {
-        return { kind: 'failed', fault: 'browser', intent };
-      }
-    },
+    /** Why a director was not registered. Kept until read, as a restart leaves no screen waiting. */
+    registration,
+
+    /** Signs one character in and starts its sync. With that intent, registers it as a director. */
+    start: (options: SignInOptions = {}) => begin(options).then(noteRegistration),
 
     /** Finishes a sign-in whose callback came as a link, perhaps after a restart. */
     async resume(callbackUrl: string): Promise<SignInOutcome> {
       const pending = await saved.read();
-      if (pending) return finish(callbackUrl, pending);
+      if (pending) return finish(callbackUrl, pending).then(noteRegistration);
       return finishing.get(callbackUrl) ?? { kind: 'cancelled' };
     },
   };
