@@ -1,0 +1,57 @@
+import type { SkillCatalogue, SkillLevel } from './catalogue';
+
+/** Single levels in an order that the game would train: each once, after all that it needs. */
+export type Steps = readonly SkillLevel[];
+
+export const stepKey = ({ skillId, level }: SkillLevel) => `${skillId}/${level}`;
+
+export const isSameStep = (one: SkillLevel, other: SkillLevel) =>
+  one.skillId === other.skillId && one.level === other.level;
+
+/** The steps that reach these levels from nothing, keeping their order where the game allows. */
+export function stepsFor(wanted: readonly SkillLevel[], catalogue: SkillCatalogue): SkillLevel[] {
+  const steps: SkillLevel[] = [];
+  const reached = new Map<number, number>();
+
+  function reach({ skillId, level }: SkillLevel) {
+    if (!reached.has(skillId)) {
+      // Marked first, so that a loop in the game's data ends.
+      reached.set(skillId, 0);
+      catalogue.get(skillId)?.requires.forEach(reach);
+    }
+    for (let next = (reached.get(skillId) ?? 0) + 1; next <= level; next++) {
+      steps.push({ skillId, level: next });
+      reached.set(skillId, next);
+    }
+  }
+
+  wanted.forEach(reach);
+  return steps;
+}
+
+/** Each skill once, at the last level that the steps take it to. */
+export function finalLevels(steps: Steps): SkillLevel[] {
+  return [...new Map(steps.map((step) => [step.skillId, step])).values()];
+}
+
+export interface Requirement extends SkillLevel {
+  depth: number;
+}
+
+/** Requirements with their prerequisites under them, less those that a line above covers. */
+export function requirementTree(
+  direct: readonly SkillLevel[],
+  catalogue: SkillCatalogue
+): Requirement[] {
+  const shown = new Map<number, number>();
+
+  function branch({ skillId, level }: SkillLevel, depth: number): Requirement[] {
+    const shownLevel = shown.get(skillId) ?? 0;
+    if (depth > 0 && shownLevel >= level) return [];
+    shown.set(skillId, Math.max(shownLevel, level));
+    const below = shownLevel > 0 ? [] : (catalogue.get(skillId)?.requires ?? []);
+    return [{ skillId, level, depth }, ...below.flatMap((each) => branch(each, depth + 1))];
+  }
+
+  return direct.flatMap((each) => branch(each, 0));
+}
