@@ -14,11 +14,22 @@ declare global {
   }
 }
 
+const nextFrame = () => new Promise(requestAnimationFrame);
+
+/** The app starts to sync and to listen only in the effects that follow its first screen. */
+async function firstScreen() {
+  while (!document.getElementById('root')?.textContent) await nextFrame();
+  await nextFrame();
+}
+
 export function createHandle(core: () => Promise<Core>) {
+  let hasStarted = false;
   let signingIn = Promise.resolve();
+  const starting = firstScreen().then(() => (hasStarted = true));
 
   return {
     core,
+    hasStarted: () => hasStarted,
 
     /** Signs these pilots in, or else every one that the stand-in has. */
     signIn(pilots?: TestPilot[]) {
@@ -30,7 +41,7 @@ export function createHandle(core: () => Promise<Core>) {
 
     /** Resolves once no sign-in or sync is running. Retries may still be waiting. */
     async settled() {
-      await signingIn;
+      await Promise.all([starting, signingIn]);
       await (await core()).sync.settled();
     },
 

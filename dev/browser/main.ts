@@ -1,9 +1,7 @@
 // First, because it tidies the address that expo-router reads as it loads.
 import { launch } from './launch';
-import { once } from 'es-toolkit';
 import { registerRootComponent } from 'expo';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
-import { openCore, type Core } from '@/bootstrap/core';
 import { start } from '@/bootstrap/start';
 import { palette } from '@/design/tokens';
 import { createHandle } from './handle';
@@ -12,8 +10,7 @@ import { browserServices } from './services';
 
 async function mountApp() {
   await becomeOnlyTab();
-  const app = start(browserServices) as unknown as { open(): Promise<Core> } | undefined;
-  window.muster = createHandle(app?.open ?? once(() => openCore(browserServices)));
+  window.muster = createHandle(start(browserServices).open);
   // Those on the roster too, since a restarted stand-in no longer knows their tokens.
   if (launch.wantsFleet) await window.muster.signIn();
 }

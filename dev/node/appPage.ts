@@ -5,10 +5,11 @@ export async function pointAtStandIn(context: BrowserContext, url: string) {
   await context.addInitScript((standInUrl) => Object.assign(window, { standInUrl }), url);
 }
 
-/** Starts the app cold, and waits until `window.muster` is there. */
+/** Starts the app cold, and waits for its first screen. */
 export async function loadApp(page: Page, url: string) {
-  await page.goto(url, { waitUntil: 'commit' });
-  await page.waitForFunction(() => 'muster' in window, null, { timeout: 0 });
+  // A dev server may have to build the app first.
+  await page.goto(url, { timeout: 0 });
+  await page.waitForFunction(() => window.muster?.hasStarted());
 }
 
 export async function syncSettled(page: Page) {

@@ -1,5 +1,7 @@
 import type { BrowserContext } from '@playwright/test';
 
+export type SharedClock = Awaited<ReturnType<typeof installSharedClock>>;
+
 /** One running clock for a stand-in and a browser context. */
 export async function installSharedClock(context: BrowserContext, start: number) {
   let offset = start - Date.now();

@@ -17,7 +17,7 @@ export const test = base.extend<Fixtures, { appUrl: string }>({
       if (process.env.MUSTER_APP_URL) return use(process.env.MUSTER_APP_URL);
       const server = await serveWebBuild();
       await use(server.url);
-      server.close();
+      await server.close();
     },
     { scope: 'worker' },
   ],
