@@ -7,6 +7,7 @@ import { openSettingsStore } from '@/stores/settings';
 import { createSyncProgressStore } from '@/stores/syncProgress';
 import { createScheduler } from '@/sync/scheduler';
 import { sections } from '@/sync/sections';
+import { keepWealthHistory } from '@/sync/sections/wealth/history';
 import { createSignIn } from '@/sync/signIn/signIn';
 import type { Services } from './services';
 
@@ -39,6 +40,7 @@ export async function openCore(services: Services) {
     progress
   );
   onWritten(sync.wakeChoresWatching);
+  keepWealthHistory(sync, progress);
   // A token outlives its character when a removal is cut off, or the app is reinstalled on iOS.
   api.logins.forgetAllBut(await listCharacterIds(db)).catch(noop);
 

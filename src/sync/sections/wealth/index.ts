@@ -1,3 +1,4 @@
 import type { Section } from '../../section';
+import { wealthHistory } from './history';
 
-export const wealthSections: Section[] = [];
+export const wealthSections: Section[] = [wealthHistory];
