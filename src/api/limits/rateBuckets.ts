@@ -37,7 +37,8 @@ function record(bucket: Bucket, reply: HttpReply, now: number) {
   const used = numberHeader(reply, 'x-ratelimit-used') ?? USUAL_COST;
   const reported = numberHeader(reply, 'x-ratelimit-remaining') ?? Infinity;
   // Tokens spent before a restart, or by another device, show only as a lower remainder.
-  bucket.spends.push({ at: now, cost: Math.max(used, tokensLeft(bucket, now) - reported) });
+  const cost = Math.max(used, tokensLeft(bucket, now) - reported);
+  bucket.spends.push({ at: now, cost });
 }
 
 /** Paces requests by the game's token buckets, learning each route's group from its replies. */

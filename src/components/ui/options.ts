@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { matchesSearch } from '@/features/search';
 import type { IconName } from './Icon';
 
 export type OptionValue = string | number;
@@ -18,14 +19,9 @@ export interface RichOption<Value extends OptionValue> extends Option<Value> {
 /** A longer list of options gets a search field. */
 export const MOST_OPTIONS_UNSEARCHED = 10;
 
-/** The options whose label or detail holds every word typed, in any order or letter case. */
 export function matchingOptions<Value extends OptionValue>(
   options: readonly RichOption<Value>[],
   search: string
 ) {
-  const words = search.toLowerCase().split(/\s+/);
-  return options.filter(({ label, detail = '' }) => {
-    const text = `${label} ${detail}`.toLowerCase();
-    return words.every((word) => text.includes(word));
-  });
+  return options.filter(({ label, detail = '' }) => matchesSearch(`${label} ${detail}`, search));
 }
