@@ -1,1 +1,10 @@
-export { DrawerLayout as default } from '@/components/shell/DrawerLayout';
+import { DrawerLayout } from '@/components/shell/DrawerLayout';
+import { SignInProvider } from '@/components/signIn/SignInProvider';
+
+export default function RootLayout() {
+  return (
+    <SignInProvider>
+      <DrawerLayout />
+    </SignInProvider>
+  );
+}

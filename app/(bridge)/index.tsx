@@ -1,1 +1,1 @@
-export { RosterScreen as default } from '@/components/roster/RosterScreen';
+export { HomeScreen as default } from '@/components/roster/HomeScreen';

@@ -6,7 +6,7 @@ import { useTraining } from '@/hooks/training';
 import { t } from '@/i18n';
 import { Portrait } from '../game';
 import { AppText, HStack, Icon, VStack } from '../ui';
-import { TrainingLine } from './TrainingLine';
+import { TrainingLine } from '../training/TrainingLine';
 
 export interface CharacterSummaryProps {
   character: RosterCharacter;

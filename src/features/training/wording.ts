@@ -1,25 +1,13 @@
 import { t } from '@/i18n';
-import { formatSkillLevel, formatSpan, formatSpRate, joinFacts } from '../format';
+import { formatSkillLevel, formatSpan, joinFacts } from '../format';
 import { skillLabel } from '../names';
 import { MINUTE } from '../time';
 import type { QueuedSkill } from './heldSkills';
-import { spPerHour } from './queue';
-import {
-  STOPPED_STATES,
-  type CharacterTraining,
-  type StoppedTraining,
-  type TrainingTotals,
-} from './standing';
+import { STOPPED_STATES, type StoppedTraining, type TrainingTotals } from './standing';
 
 /** `Gunnery V` */
 export function entryLabel({ skillName, level }: QueuedSkill): string {
   return formatSkillLevel(skillLabel(skillName), level);
-}
-
-/** `2,700 SP/h`, or a dash when nothing trains or the game left out a figure. */
-export function rateLabel(training: CharacterTraining): string {
-  const rate = training.state === 'training' ? spPerHour(training.current) : null;
-  return rate === null ? t('common.noValue') : formatSpRate(rate);
 }
 
 /** What follows the state's name: `for 1d 6h`, `5 queued`. */

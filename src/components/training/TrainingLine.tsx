@@ -3,7 +3,7 @@ import { formatDayTime, formatSpan } from '@/features/format';
 import { levelProgress } from '@/features/training/queue';
 import type { CharacterTraining } from '@/features/training/standing';
 import { entryLabel, stoppageNote } from '@/features/training/wording';
-import { TrainingPill } from '../training/TrainingPill';
+import { TrainingPill } from './TrainingPill';
 import { AppText, HStack, Meter, VStack } from '../ui';
 
 export function TrainingLine({ training, now }: { training: CharacterTraining; now: number }) {

@@ -1,0 +1,1 @@
+export { CharacterRoute as default } from '@/components/character/CharacterRoute';

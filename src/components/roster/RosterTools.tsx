@@ -1,0 +1,62 @@
+import { ROSTER_SORTS, type RosterSort } from '@/features/roster/sorts';
+import { useSetting } from '@/hooks/core';
+import { useSignIn } from '@/hooks/signIn';
+import { t } from '@/i18n';
+import {
+  Button,
+  ChoiceSheet,
+  HStack,
+  IconButton,
+  SearchField,
+  useDisclosure,
+  type IconName,
+} from '../ui';
+
+const SORT_ICONS: Record<RosterSort, IconName> = {
+  name: 'sort-alphabetical-ascending',
+  skillPoints: 'school',
+  wallet: 'wallet',
+  trainingEnd: 'timer-sand',
+  manual: 'drag-horizontal-variant',
+};
+
+const SORT_OPTIONS = ROSTER_SORTS.map((sort) => ({
+  value: sort,
+  icon: SORT_ICONS[sort],
+  label: t(`roster.sort.${sort}.label`),
+  detail: t(`roster.sort.${sort}.detail`),
+}));
+
+interface RosterToolsProps {
+  search: string;
+  onSearch(search: string): void;
+  onArrange(): void;
+}
+
+export function RosterTools({ search, onSearch, onArrange }: RosterToolsProps) {
+  const [sort, setSort] = useSetting('rosterSort');
+  const [sheet, openSheet] = useDisclosure();
+  const { add, isBusy } = useSignIn();
+
+  function arrange() {
+    sheet.onClose();
+    setSort('manual');
+    onArrange();
+  }
+
+  return (
+    <HStack>
+      <SearchField fills value={search} onChangeText={onSearch} placeholder={t('roster.find')} />
+      <IconButton icon="sort" label={t('roster.sort.title')} onPress={openSheet} />
+      <IconButton icon="plus" label={t('roster.add')} isBusy={isBusy} onPress={add} />
+      <ChoiceSheet
+        {...sheet}
+        title={t('roster.sort.title')}
+        header={<Button icon="swap-vertical" label={t('roster.arrange.open')} onPress={arrange} />}
+        options={SORT_OPTIONS}
+        value={sort}
+        onChange={setSort}
+      />
+    </HStack>
+  );
+}
