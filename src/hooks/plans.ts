@@ -2,13 +2,15 @@ import { useMemo } from 'react';
 import { assignPlan, deletePlan, editSteps, insertPlan, readPlans, renamePlan } from '@/db/plans';
 import { addLevels, moveStep, removeStep, type Move } from '@/features/plans/editing';
 import type { Plan } from '@/features/plans/plan';
+import type { RosterCharacter } from '@/features/roster/character';
 import type { SkillCatalogue, SkillLevel } from '@/features/skills/catalogue';
 import { stepsFor, type Steps } from '@/features/skills/steps';
 import { useCore } from './core';
 import { derivedRead } from './derivedRead';
+import { useActiveCharacter, useRoster } from './roster';
 import { useSkillCatalogue } from './skills';
 import { useRead, type Read } from './useRead';
-import { useWrite } from './useWrite';
+import { useAction, useWrite } from './useWrite';
 
 /** Every plan, with any prerequisite that the game has added since it was saved. */
 export function usePlans(): Read<Plan[]> {
@@ -24,6 +26,14 @@ export function usePlans(): Read<Plan[]> {
   return derivedRead(plans, stored, catalogueRead);
 }
 
+/** Whom a plan is timed for: the viewer, or else its own character, or else the active one. */
+export function usePlanCharacter(viewer?: RosterCharacter) {
+  const roster = useRoster();
+  const [active] = useActiveCharacter();
+  return ({ characterId }: Pick<Plan, 'characterId'>) =>
+    viewer ?? roster.find(({ id }) => id === characterId) ?? active;
+}
+
 /** Resolves with the new plan's id. */
 export function useCreatePlan() {
   const { services } = useCore();
@@ -37,7 +47,10 @@ export function useCreatePlan() {
 
 export const useRenamePlan = () => useWrite(renamePlan);
 export const useAssignPlan = () => useWrite(assignPlan);
-export const useDeletePlan = () => useWrite(deletePlan);
+
+/** `leave` runs before screens read again, so the plan's own never says that it is not found. */
+export const useDeletePlan = () =>
+  useAction(({ db }, planId: string, leave: () => void) => deletePlan(db, planId).then(leave));
 
 export function useStepEdits(catalogue: SkillCatalogue) {
   const write = useWrite(editSteps);

@@ -1,6 +1,6 @@
 export const plans = {
   title: 'Skill Plans',
-  count: { one: '1 plan', other: '%{count} plans' },
+  one: 'Skill Plan',
   levels: { one: '1 level', other: '%{count} levels' },
   levelsLeft: { one: '1 level left', other: '%{count} levels left' },
   noSkills: 'No skills yet',
@@ -33,6 +33,7 @@ export const plans = {
     points: 'Skill points',
     character: 'Character',
     noCharacter: 'Add a character to see how long this takes.',
+    allTrained: '%{name} has trained all of this plan.',
     notSynced: 'Times show once the skills and attributes of %{name} have synced.',
   },
   toTrain: 'To train',
@@ -47,9 +48,9 @@ export const plans = {
     toExisting: 'Add to an existing plan',
     choosePlan: 'Add to which plan?',
     inPlan: 'In plan',
-    inPlanTo: 'Planned to %{level}',
+    chooseLevel: 'To which level?',
     trainedTo: 'Trained to %{level}',
-    adds: { one: 'Adds 1 level', other: 'Adds %{count} levels' },
+    adds: { one: '1 more level to train', other: '%{count} more levels to train' },
     done: { one: 'Added 1 level to %{plan}', other: 'Added %{count} levels to %{plan}' },
     duplicate: {
       one: '%{levels} is already in %{plan}.',

@@ -1,0 +1,5 @@
+import { PlansScreen } from '@/components/plans/PlansScreen';
+
+export default function Plans() {
+  return <PlansScreen alone="list" />;
+}

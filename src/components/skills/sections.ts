@@ -1,0 +1,2 @@
+/** What every training time rests on. */
+export const TRAINEE_SECTION_IDS = ['skills', 'queue', 'attributes'] as const;
