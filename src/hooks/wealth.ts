@@ -3,7 +3,7 @@ import { hasSnapshotBefore, listSnapshots, readWealth } from '@/db/wealth';
 import type { OwnerIds } from '@/features/owners';
 import { DAY, gameDay, HOUR } from '@/features/time';
 import { RANGES, wealthLine, type Range } from '@/features/wealth/history';
-import { sumWealth, type Wealth } from '@/features/wealth/wealth';
+import { sumWealth, type OwnerWealth } from '@/features/wealth/wealth';
 import { useNow } from './useNow';
 import { useRead } from './useRead';
 
@@ -16,7 +16,7 @@ export function useTotalWealth(): number | undefined {
   return data?.length ? sumWealth(data).total : undefined;
 }
 
-export function useOwnerWealth(id: number): Wealth | undefined {
+export function useOwnerWealth(id: number): OwnerWealth | undefined {
   return useWealth().data?.find(({ ownerId }) => ownerId === id);
 }
 

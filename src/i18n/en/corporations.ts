@@ -46,7 +46,6 @@ export const corporations = {
     refused: 'The game denied them access. Muster checks their role again within the hour.',
   },
   reauthorise: 'Re-authorise',
-  reauthoriseNamed: 'Re-authorise %{name}',
   unlink: {
     action: 'Unlink',
     named: 'Unlink %{name}',

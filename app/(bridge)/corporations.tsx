@@ -1,0 +1,1 @@
+export { CorporationsScreen as default } from '@/components/corporations/CorporationsScreen';

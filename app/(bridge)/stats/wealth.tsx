@@ -1,0 +1,1 @@
+export { WealthScreen as default } from '@/components/wealth/WealthScreen';
