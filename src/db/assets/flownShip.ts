@@ -3,7 +3,6 @@ import { NOWHERE, ROOT_POSITION } from '@/features/assets/tree';
 import { insertRows } from '../bulk';
 import type { Db } from '../tables';
 import { saveOwnNames } from './ownNames';
-import { shownAssets } from './shown';
 
 // The game can leave the ship being flown out of the assets, while its modules still point at it.
 
@@ -11,13 +10,13 @@ const flights = (db: Db) =>
   db
     .selectFrom('inventories')
     .innerJoin('flownShips', 'flownShips.characterId', 'ownerId')
-    .leftJoin('locations', 'locations.characterId', 'ownerId')
-    .where('isShown', '=', 1);
+    .leftJoin('locations', 'locations.characterId', 'ownerId');
 
 /** The inventories whose owner has since changed ship or moved. */
 export function listBehindTheirPilot(db: Db) {
   return flights(db)
-    .select('id')
+    .select(['id', 'ownerId'])
+    .where('isShown', '=', 1)
     .where(sql<boolean>`(flownShipId, flownPlaceId) is not (itemId, placeId)`)
     .execute();
 }
@@ -29,7 +28,7 @@ async function dropEmptyAddedShips(tx: Db, inventoryId: number) {
     where hangarId = hangars.id and position = ${ROOT_POSITION} and insideCount = 0)`.execute(tx);
 }
 
-/** Adds the owner's ship where the list lacks it, around whatever points at it. Appraise after. */
+/** Adds the owner's ship where the list lacks it, around whatever points at it. Count after. */
 export async function addFlownShip(tx: Db, inventoryId: number) {
   const flight = await flights(tx)
     .select(['ownerId', 'itemId', 'typeId', 'name', 'placeId', 'flownShipId'])
@@ -44,8 +43,11 @@ export async function addFlownShip(tx: Db, inventoryId: number) {
     .execute();
   if (flight.flownShipId !== null) await dropEmptyAddedShips(tx, inventoryId);
 
-  const listed = await shownAssets(tx, [ownerId])
+  const listed = await tx
+    .selectFrom('hangars')
+    .innerJoin('assets', 'hangarId', 'hangars.id')
     .select('itemId')
+    .where('inventoryId', '=', inventoryId)
     .where('itemId', '=', itemId)
     .where('position', '!=', ROOT_POSITION)
     .executeTakeFirst();
@@ -68,5 +70,5 @@ export async function addFlownShip(tx: Db, inventoryId: number) {
   await insertRows(tx, 'assets', [
     { ...ship, hangarId, position: ROOT_POSITION, insideCount: Number(numUpdatedRows) },
   ]);
-  await saveOwnNames(tx, ownerId, [{ itemId, name, isRefused: false }]);
+  await saveOwnNames(tx, ownerId, [{ itemId, typeId, name, isRefused: false }]);
 }

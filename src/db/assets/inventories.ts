@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
 import { insertRows } from '../bulk';
 import type { Db } from '../tables';
-import { addFlownShip } from './flownShip';
-import { appraise } from './totals';
+import { forgetNamesOfGoneItems } from './ownNames';
 
 const ROWS_DISCARDED_AT_ONCE = 10_000;
 
@@ -26,8 +25,7 @@ export async function showInventory(tx: Db, ownerId: number, id: number) {
     .set({ isShown: sql`id = ${id}` })
     .where('ownerId', '=', ownerId)
     .execute();
-  await addFlownShip(tx, id);
-  await appraise(tx, id);
+  await forgetNamesOfGoneItems(tx, ownerId);
 }
 
 export async function findHiddenInventory(db: Db, ownerId: number) {

@@ -27,6 +27,18 @@ export async function readAssetTotals(db: Db): Promise<AssetTotal[]> {
 export const pricedQuantity = (table: string) =>
   sql<number>`iif(${sql.id(table, 'isCopy')}, 0, ${sql.id(table, 'quantity')})`;
 
+/** Sums an inventory by type. */
+export async function takeStock(tx: Db, inventoryId: number) {
+  await sql`update inventories set stock = (
+      select json_group_array(json_array(typeId, items, units, pricedUnits)) from (
+        select typeId, count(*) as items, sum(quantity) as units,
+          sum(${pricedQuantity('assets')}) as pricedUnits
+        from hangars join assets on hangarId = hangars.id
+        where inventoryId = ${inventoryId} group by typeId
+      )
+    ) where id = ${inventoryId}`.execute(tx);
+}
+
 /** Counts and values an inventory, so that no screen has to. */
 export async function appraise(tx: Db, inventoryId: number) {
   await sql`update hangars set (itemCount, value) = (

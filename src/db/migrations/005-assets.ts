@@ -2,6 +2,17 @@ import { statements } from './statements';
 
 const OWNER = 'ownerId integer not null references owners on delete cascade';
 
+const changeStock = (inventory: 'old' | 'new', sign: '+' | '-') => `
+  insert into assetStock
+    select value ->> 0, ${sign}(value ->> 1), ${sign}(value ->> 2), ${sign}(value ->> 3)
+    from json_each(${inventory}.stock) where ${inventory}.isShown
+  on conflict do update set
+    itemCount = itemCount + excluded.itemCount,
+    quantity = quantity + excluded.quantity,
+    pricedQuantity = pricedQuantity + excluded.pricedQuantity;`;
+
+const DROP_EMPTY_STOCK = 'delete from assetStock where itemCount <= 0;';
+
 export const assets = statements(
   `create table inventories (
     id integer primary key autoincrement,
@@ -11,7 +22,8 @@ export const assets = statements(
     value real not null default 0,
     priceEdition integer not null default 0,
     flownShipId integer,
-    flownPlaceId integer
+    flownPlaceId integer,
+    stock text not null default '[]'
   )`,
   `create table hangars (
     id integer primary key autoincrement,
@@ -38,10 +50,22 @@ export const assets = statements(
   `create table assetNames (
     ${OWNER},
     itemId integer not null,
+    typeId integer not null,
     name text,
     searchableName text,
     isRefused integer not null,
     primary key (ownerId, itemId)
   ) without rowid`,
-  `create table assetNameChecks (${OWNER} primary key, checkedAt integer not null)`
+  `create table assetNameChecks (${OWNER} primary key, checkedAt integer not null)`,
+  `create table assetStock (
+    typeId integer primary key,
+    itemCount integer not null,
+    quantity integer not null,
+    pricedQuantity integer not null
+  )`,
+  `create trigger stockFollowsInventory after update of isShown, stock on inventories
+  when old.isShown or new.isShown
+  begin ${changeStock('old', '-')} ${changeStock('new', '+')} ${DROP_EMPTY_STOCK} end`,
+  `create trigger stockLeavesWithInventory after delete on inventories when old.isShown
+  begin ${changeStock('old', '-')} ${DROP_EMPTY_STOCK} end`
 );

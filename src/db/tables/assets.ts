@@ -17,6 +17,8 @@ export interface AssetTables {
     /** The flown ship that it has taken into account, and where that was. */
     flownShipId: number | null;
     flownPlaceId: number | null;
+    /** Its share of `assetStock`, as a JSON list of rows. */
+    stock: Generated<string>;
   };
   /** All that lies under one root of the tree. That is its place, unless it is a flown ship. */
   hangars: Totals & { id: Generated<number>; inventoryId: number; rootId: number; placeId: number };
@@ -29,9 +31,12 @@ export interface AssetTables {
   assetNames: {
     ownerId: number;
     itemId: number;
+    typeId: number;
     name: string | null;
     searchableName: string | null;
     isRefused: Flag;
   };
   assetNameChecks: { ownerId: number; checkedAt: number };
+  /** Everyone's shown goods by type, kept by triggers, so that a search totals itself at once. */
+  assetStock: { typeId: number; itemCount: number; quantity: number; pricedQuantity: number };
 }

@@ -1,3 +1,4 @@
+import { groupBy, sortBy } from 'es-toolkit';
 import { t } from '@/i18n';
 
 /** The parts of a hull, in the order of the game's fitting window, and the flags that mean each. */
@@ -20,13 +21,14 @@ const ABOARD = {
   minerals: /^SpecializedMineralHold$/,
   ammunition: /^SpecializedAmmoHold$/,
   planetary: /^Specialized(PlanetaryCommodities|CommandCenter)Hold$/,
-  specialHold: /(Hold|Bay|^QuantumCoreRoom|^HiddenModifiers)$/,
+  specialHold: /(Hold|Bay|InfrastructureHangar|QuantumCoreRoom|HiddenModifiers)$/,
 };
 
 const ASHORE = {
   division: /^CorpSAG\d$/,
   deliveries: /Deliveries$/,
   impounded: /^Impounded$/,
+  wrapped: /^AssetSafety$/,
   wardrobe: /^Wardrobe$/,
 };
 
@@ -44,7 +46,16 @@ export function compartmentLabel(flag: string): string | null {
   return compartment ? t(`assets.compartments.${compartment}`, { number: flag.slice(-1) }) : null;
 }
 
-export function compartmentRank(flag: string): number {
+function compartmentRank(flag: string): number {
   const compartment = compartmentOf(flag);
   return compartment ? COMPARTMENTS.indexOf(compartment) : COMPARTMENTS.length;
+}
+
+/** A ship's contents under the name of each part, or a container's under one heading. */
+export function byCompartment<Item extends { flag: string }>(items: readonly Item[]) {
+  const hasParts = items.some(({ flag }) => compartmentOf(flag));
+  const rest = t(hasParts ? 'assets.elsewhereAboard' : 'assets.contents');
+  const inOrder = sortBy(items, [({ flag }) => compartmentRank(flag)]);
+  const parts = groupBy(inOrder, ({ flag }) => compartmentLabel(flag) ?? rest);
+  return Object.entries(parts).map(([label, rows]) => ({ key: label, label, rows }));
 }

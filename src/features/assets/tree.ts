@@ -32,6 +32,12 @@ const NOT_GOODS: readonly number[] = [TYPE.office, TYPE.assetSafetyWrap, TYPE.al
 // A corporation's own structure is one of its items, yet a place to the goods that are kept there.
 const FLAGS_AT_A_PLACE = ['OfficeFolder', 'CorpDeliveries'];
 
+// What holds for the wrap or office holds for the goods in it: they are not to hand.
+const HANDED_DOWN_FLAGS = ['AssetSafety', 'Impounded'];
+
+const unwrapped = (items: ListedItem[], flag: string) =>
+  HANDED_DOWN_FLAGS.includes(flag) ? items.map((item) => ({ ...item, flag })) : items;
+
 function listIn<Row>(lists: Map<number, Row[]>, key: number): Row[] {
   const list = lists.get(key) ?? [];
   if (list.length === 0) lists.set(key, list);
@@ -56,7 +62,7 @@ export function stowByRoot(listed: readonly ListedItem[]): Map<number, StowedIte
   function stow(items: ListedItem[], hangar: StowedItem[], holderPosition: number | null) {
     for (const { itemId, typeId, quantity, isAssembled, isCopy, flag } of items) {
       if (NOT_GOODS.includes(typeId)) {
-        stow(takeContents(itemId), hangar, holderPosition);
+        stow(unwrapped(takeContents(itemId), flag), hangar, holderPosition);
         continue;
       }
       const stowed = {

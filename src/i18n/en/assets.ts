@@ -4,6 +4,35 @@ export const assets = {
     names: 'Ship and container names',
     upkeep: 'Asset values',
   },
+  search: 'Search items, ships and containers',
+  figures: {
+    value: 'Estimated value',
+    items: 'Items',
+    places: 'Locations',
+    quantity: 'Quantity',
+    stacks: 'Stacks',
+  },
+  itemCount: { one: '1 item', other: '%{formatted} items' },
+  matchCount: { one: '1 match', other: '%{formatted} matches' },
+  quantity: '×%{quantity}',
+  inside: 'In %{holder}',
+  namedHolder: '%{name} (%{type})',
+  ofWhichInside: 'Includes %{items} inside, worth %{value}',
+  copy: 'Copy',
+  flown: 'Current ship',
+  showMore: 'Show more',
+  showMoreAt: 'Show more at %{place}',
+  contents: 'Contents',
+  elsewhereAboard: 'Other',
+  empty: {
+    title: 'No assets',
+    message:
+      'Ships, modules and goods appear here by location, within an hour of arriving in game.',
+  },
+  gone: {
+    title: 'Nothing inside',
+    message: 'This ship or container has since been emptied, sold or lost.',
+  },
   compartments: {
     high: 'High slot',
     mid: 'Mid slot',
@@ -27,6 +56,7 @@ export const assets = {
     division: 'Division %{number}',
     deliveries: 'Deliveries',
     impounded: 'Impounded',
+    wrapped: 'Asset safety wrap',
     wardrobe: 'Wardrobe',
   },
 };

@@ -1,5 +1,6 @@
 import type { Section } from '../../section';
 import { assets } from './assets';
+import { ownNames } from './ownNames';
 import { assetUpkeep } from './upkeep';
 
-export const assetSections: Section[] = [assets, assetUpkeep];
+export const assetSections: Section[] = [assets, ownNames, assetUpkeep];

@@ -1,10 +1,12 @@
 import { chunk } from 'es-toolkit';
+import { addFlownShip } from '@/db/assets/flownShip';
 import {
   discardSomeOf,
   findHiddenInventory,
   openInventory,
   showInventory,
 } from '@/db/assets/inventories';
+import { appraise, takeStock } from '@/db/assets/totals';
 import { insertRows } from '@/db/bulk';
 import { mention } from '@/db/names/mentions';
 import type { Db } from '@/db/tables';
@@ -12,7 +14,7 @@ import { isAboard } from '@/features/assets/compartments';
 import { stowByRoot, type ListedItem, type StowedItem } from '@/features/assets/tree';
 import type { Job } from '../../job';
 
-const ROWS_A_TRANSACTION = 5000;
+const ROWS_A_TRANSACTION = 2500;
 
 type StoringJob = Pick<Job, 'owner' | 'characterId' | 'db' | 'write'>;
 
@@ -32,6 +34,9 @@ export async function stageInventory(listed: ListedItem[], job: StoringJob) {
   );
   for (const batch of chunk(rows, ROWS_A_TRANSACTION)) {
     await job.write((tx) => insertRows(tx, 'assets', batch));
+  }
+  for (const step of [addFlownShip, takeStock, appraise]) {
+    await job.write((tx) => step(tx, inventory.id));
   }
 
   const types = rows.map(({ typeId }) => typeId);

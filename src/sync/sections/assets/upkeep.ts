@@ -1,5 +1,6 @@
 import { addFlownShip, listBehindTheirPilot } from '@/db/assets/flownShip';
-import { appraise, listAppraisedOnOldPrices } from '@/db/assets/totals';
+import { forgetNamesOfGoneItems } from '@/db/assets/ownNames';
+import { appraise, listAppraisedOnOldPrices, takeStock } from '@/db/assets/totals';
 import { choreOf } from '../../section';
 
 /** Keeps stored assets in step with what changes between lists, an owner at a time. */
@@ -8,11 +9,14 @@ export const assetUpkeep = choreOf({
   label: 'assets.sections.upkeep',
   tier: 'details',
   calls: [],
-  watches: ['priceList', 'flownShips', 'locations'],
+  // An inventory may have been out of sight when one of the others changed.
+  watches: ['priceList', 'flownShips', 'locations', 'inventories'],
   async run(job) {
-    for (const { id } of await listBehindTheirPilot(job.db)) {
+    for (const { id, ownerId } of await listBehindTheirPilot(job.db)) {
       await job.write(async (tx) => {
         await addFlownShip(tx, id);
+        await forgetNamesOfGoneItems(tx, ownerId);
+        await takeStock(tx, id);
         await appraise(tx, id);
       });
     }

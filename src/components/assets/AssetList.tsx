@@ -1,0 +1,99 @@
+import { use, useDeferredValue, useState } from 'react';
+import type { PlaceSection } from '@/db/assets/listing';
+import type { AssetRow } from '@/db/assets/rows';
+import { FIRST_ROWS_OF_A_PLACE } from '@/features/assets/filter';
+import { placeLabel } from '@/features/names';
+import { useAssetListing } from '@/hooks/assets';
+import { useOwnerScope } from '@/hooks/ownerScope';
+import { t } from '@/i18n';
+import { OwnerChip, ReadState } from '../shell';
+import { PaneContext } from '../shell/Split';
+import { ChipRow, EmptyState, GroupedList, ListRow, NoMatches, SearchField, useLayout, type ListSection } from '../ui';
+import { ItemRow } from './ItemRow';
+import { ListTotals } from './ListTotals';
+import { PlaceRow } from './PlaceRow';
+import { useOpenHolder } from './useOpenHolder';
+
+export { ASSET_SECTION_IDS } from './sectionIds';
+
+/** A section stands for its own "Show more" row. */
+type Line = AssetRow | PlaceSection;
+
+const GROWTH = 4;
+
+export function AssetList() {
+  const { ownerIds, narrowTo } = useOwnerScope();
+  const [search, setSearch] = useState('');
+  const filter = { ownerIds, search: useDeferredValue(search) };
+  const listing = useAssetListing(filter);
+  const [openHolder, open] = useOpenHolder();
+  const pane = use(PaneContext);
+  const ownerIn = useLayout().isSplit && pane === 'whole' ? 'column' : 'subtitle';
+  const isSearch = listing.data?.isSearch;
+
+  function sectionOf(section: PlaceSection): ListSection<Line> {
+    const { place, rows, hasMoreRows } = section;
+    const isOpen = rows.length > 0;
+    const toggle = () => listing.showRows(place.placeId, isOpen ? 0 : FIRST_ROWS_OF_A_PLACE);
+    return {
+      key: place.placeId,
+      lead: <PlaceRow place={place} isOpen={isOpen} onPress={toggle} />,
+      rows: hasMoreRows ? [...rows, section] : rows,
+    };
+  }
+
+  function renderItem(item: AssetRow) {
+    const itemId = item.insideCount > 0 ? item.itemId : item.holderId;
+    return (
+      <ItemRow
+        item={item}
+        seenAs={isSearch ? 'hit' : 'stored'}
+        ownerIn={narrowTo && ownerIn}
+        isSelected={item.itemId === openHolder?.itemId}
+        onPress={itemId === null ? undefined : () => open({ ownerId: item.ownerId, itemId })}
+      />
+    );
+  }
+
+  const renderShowMore = ({ place, rows }: PlaceSection) => (
+    <ListRow
+      title={t('assets.showMore')}
+      titleTone="accent"
+      label={t('assets.showMoreAt', { place: placeLabel(place) })}
+      onPress={() => listing.showRows(place.placeId, rows.length * GROWTH)}
+    />
+  );
+
+  return (
+    <GroupedList
+      header={
+        <>
+          <SearchField value={search} onChangeText={setSearch} placeholder={t('assets.search')} />
+          {narrowTo && (
+            <ChipRow>
+              <OwnerChip />
+            </ChipRow>
+          )}
+          {listing.data && <ListTotals listing={listing.data} />}
+        </>
+      }
+      sections={listing.data?.sections.map(sectionOf) ?? []}
+      keyOf={(line) => ('place' in line ? 'more' : `${line.ownerId}-${line.itemId}`)}
+      shapeOf={(line) => ('place' in line ? 'more' : 'item')}
+      renderRow={(line) => ('place' in line ? renderShowMore(line) : renderItem(line))}
+      onEndReached={listing.loadMore}
+      empty={<ReadState read={listing}>{isSearch ? <NoMatches /> : <NoAssets />}</ReadState>}
+      testID="asset-list"
+    />
+  );
+}
+
+function NoAssets() {
+  return (
+    <EmptyState
+      icon="package-variant"
+      title={t('assets.empty.title')}
+      message={t('assets.empty.message')}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import type { AssetPlace } from '@/db/assets/places';
+import { itemCountLabel, matchCountLabel, quantityLabel } from '@/features/assets/wording';
+import { formatCompact } from '@/features/format';
+import { PlaceName } from '../game';
+import { ListRow } from '../ui';
+
+interface PlaceRowProps {
+  place: AssetPlace;
+  isOpen: boolean;
+  onPress: () => void;
+}
+
+export function PlaceRow({ place, isOpen, onPress }: PlaceRowProps) {
+  const { itemCount, quantity } = place;
+  const isSearch = quantity !== null;
+  return (
+    <ListRow
+      title={<PlaceName place={place} />}
+      subtitle={isSearch ? matchCountLabel(itemCount) : itemCountLabel(itemCount)}
+      value={formatCompact(place.value)}
+      valueTone="isk"
+      subValue={isSearch ? quantityLabel(quantity) : null}
+      isExpanded={isOpen}
+      onPress={onPress}
+      testID="asset-place"
+    />
+  );
+}

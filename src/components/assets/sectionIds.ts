@@ -1,0 +1,1 @@
+export const ASSET_SECTION_IDS = ['assets'] as const;
