@@ -1,4 +1,4 @@
-import { whyNotRegistered } from '@/features/corporations/wording';
+import { failureWords } from '@/features/corporations/wording';
 import { useOwners } from '@/hooks/roster';
 import { t } from '@/i18n';
 import { Button, Dialog } from '../ui';
@@ -16,8 +16,7 @@ export function RegistrationFailure({ registrar }: { registrar: Registrar }) {
     <Dialog
       isOpen
       onClose={dismissFailure}
-      title={t('corporations.notRegistered', { name })}
-      message={whyNotRegistered(failure, name)}
+      {...failureWords(failure, name)}
       buttons={
         <>
           <Button fills label={t('common.close')} onPress={dismissFailure} />

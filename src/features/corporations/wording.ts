@@ -1,7 +1,11 @@
 import { t } from '@/i18n';
 import type { FailedRegistration } from '../signIn/outcome';
+import { faultWords } from '../signIn/wording';
 
-export function whyNotRegistered({ obstacle }: FailedRegistration, name: string): string {
-  if (!obstacle) return t('common.actionFailed');
-  return t(`corporations.obstacles.${obstacle.reason}`, { ...obstacle, name });
+export function failureWords({ fault, obstacle }: FailedRegistration, name: string) {
+  if (!obstacle) return faultWords(fault);
+  return {
+    title: t('corporations.notRegistered', { name }),
+    message: t(`corporations.obstacles.${obstacle.reason}`, { ...obstacle, name }),
+  };
 }
