@@ -5,7 +5,7 @@ import { chooseClone, readSkillSheets } from '@/db/skills/sheets';
 import type { OwnerIds } from '@/features/owners';
 import { catalogueOf, type SkillCatalogue } from '@/features/skills/catalogue';
 import { rankRoster, type RankedCharacter } from '@/features/skills/readiness';
-import { finalLevels, type Steps } from '@/features/skills/steps';
+import { skillIdsOf, type Steps } from '@/features/skills/steps';
 import { traineeOf, type RosterTrainee } from '@/features/skills/trainee';
 import { MINUTE } from '@/features/time';
 import { derivedRead } from './derivedRead';
@@ -49,8 +49,7 @@ export function useTrainee(characterId: number | undefined): Read<RosterTrainee 
 
 /** The roster by time left to train the steps, which must keep their identity between renders. */
 export function useRanking(steps: Steps, catalogue: SkillCatalogue): Read<RankedCharacter[]> {
-  const skillIds = useMemo(() => finalLevels(steps).map(({ skillId }) => skillId), [steps]);
-  const read = useTrainees(null, skillIds);
+  const read = useTrainees(null, skillIdsOf(steps));
   // An outdated answer holds other skills, by which nobody would seem to have these.
   const trainees = read.isOutdated ? undefined : read.data;
   const ranking = useMemo(

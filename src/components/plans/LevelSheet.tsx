@@ -1,4 +1,3 @@
-import { range } from 'es-toolkit';
 import { addLevels } from '@/features/plans/editing';
 import {
   levelNameOf,
@@ -7,7 +6,7 @@ import {
   type SkillLevel,
 } from '@/features/skills/catalogue';
 import { effortFor, formatEffort, isTrained } from '@/features/skills/effort';
-import type { Steps } from '@/features/skills/steps';
+import { levelsUpTo, type Steps } from '@/features/skills/steps';
 import type { Trainee } from '@/features/skills/trainee';
 import { MAX_LEVEL } from '@/features/training/skillPoints';
 import { t } from '@/i18n';
@@ -42,16 +41,15 @@ export function LevelSheet(props: LevelSheetProps) {
     };
   }
 
-  function renderLevel(level: number) {
-    const target = { skillId: skill.id, level };
+  function renderLevel(target: SkillLevel) {
     const choose = () => {
       onClose();
       onChoose(target);
     };
     return (
       <ListRow
-        key={level}
-        testID={`level-${level}`}
+        key={target.level}
+        testID={`level-${target.level}`}
         title={levelNameOf(target, catalogue)}
         onPress={choose}
         {...standingOf(target)}
@@ -61,7 +59,7 @@ export function LevelSheet(props: LevelSheetProps) {
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('plans.add.chooseLevel')}>
-      <RowGroup>{range(1, MAX_LEVEL + 1).map(renderLevel)}</RowGroup>
+      <RowGroup>{levelsUpTo({ skillId: skill.id, level: MAX_LEVEL }).map(renderLevel)}</RowGroup>
     </Sheet>
   );
 }

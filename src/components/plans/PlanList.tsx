@@ -1,6 +1,7 @@
 import { partition, uniq } from 'es-toolkit';
 import type { Plan } from '@/features/plans/plan';
 import type { RosterCharacter } from '@/features/roster/character';
+import { skillIdsOf } from '@/features/skills/steps';
 import { useCreatePlan, usePlanCharacter, usePlans } from '@/hooks/plans';
 import { useSkillCatalogue, useTrainees } from '@/hooks/skills';
 import { t } from '@/i18n';
@@ -32,7 +33,7 @@ export function PlanList({ viewer, selectedId, onOpen }: PlanListProps) {
   const characterOf = usePlanCharacter(viewer);
   const trainees = useTrainees(
     uniq(plans.flatMap((plan) => characterOf(plan)?.id ?? [])),
-    uniq(plans.flatMap(({ steps }) => steps.map(({ skillId }) => skillId)))
+    skillIdsOf(plans.flatMap(({ steps }) => steps))
   );
   const createPlan = useCreatePlan();
   const [nameDialog, askName] = useDisclosure();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { formatIn, formatList } from '@/features/format';
+import { formatList } from '@/features/format';
 import { levelNamesOf, type SkillCatalogue } from '@/features/skills/catalogue';
-import { formatEffort } from '@/features/skills/effort';
+import { formatWait } from '@/features/skills/effort';
 import type { RankedCharacter } from '@/features/skills/readiness';
 import { finalLevels, type Steps } from '@/features/skills/steps';
 import { useOwners, useRoster } from '@/hooks/roster';
@@ -38,7 +38,7 @@ export function RosterRanking(props: RosterRankingProps) {
     .map(({ name }) => name);
 
   function renderRow(ranked: RankedCharacter) {
-    const { characterId, isReady, needsOmega, missing, time } = ranked;
+    const { characterId, isReady, needsOmega, missing } = ranked;
     const row = {
       testID: 'ranked-character',
       leading: <Portrait id={characterId} isActive={characterId === chosenId} />,
@@ -55,7 +55,7 @@ export function RosterRanking(props: RosterRankingProps) {
       <ListRow
         {...row}
         subtitle={t('skills.ranking.lacks', { levels })}
-        value={Number.isFinite(time) ? formatIn(time) : formatEffort(ranked)}
+        value={formatWait(ranked)}
         subValue={needsOmega ? t('skills.clone.needsOmega') : null}
       />
     );

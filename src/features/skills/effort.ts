@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit';
 import { t } from '@/i18n';
-import { formatCompactSp, formatSpan } from '../format';
+import { formatCompactSp, formatIn, formatSpan } from '../format';
 import { MINUTE } from '../time';
 import { skillPointsAt } from '../training/skillPoints';
 import type { SkillCatalogue, SkillLevel } from './catalogue';
@@ -44,4 +44,9 @@ export function effortFor(steps: Steps, trainee: Trainee, catalogue: SkillCatalo
 export function formatEffort({ sp, time }: Effort): string {
   if (Number.isFinite(time)) return formatSpan(time);
   return Number.isFinite(sp) ? formatCompactSp(sp) : t('common.noValue');
+}
+
+/** `in 4d 2h`, or the points where no rate is known. */
+export function formatWait(effort: Effort): string {
+  return Number.isFinite(effort.time) ? formatIn(effort.time) : formatEffort(effort);
 }

@@ -1,3 +1,4 @@
+import { range, uniq } from 'es-toolkit';
 import type { SkillCatalogue, SkillLevel } from './catalogue';
 
 /** Single levels in an order that the game would train: each once, after all that it needs. */
@@ -7,6 +8,11 @@ export const stepKey = ({ skillId, level }: SkillLevel) => `${skillId}/${level}`
 
 export const isSameStep = (one: SkillLevel, other: SkillLevel) =>
   one.skillId === other.skillId && one.level === other.level;
+
+/** One skill's own levels, from I up to this one. */
+export function levelsUpTo({ skillId, level }: SkillLevel): SkillLevel[] {
+  return range(1, level + 1).map((each) => ({ skillId, level: each }));
+}
 
 /** The steps that reach these levels from nothing, keeping their order where the game allows. */
 export function stepsFor(wanted: readonly SkillLevel[], catalogue: SkillCatalogue): SkillLevel[] {
@@ -28,6 +34,8 @@ export function stepsFor(wanted: readonly SkillLevel[], catalogue: SkillCatalogu
   wanted.forEach(reach);
   return steps;
 }
+
+export const skillIdsOf = (steps: Steps) => uniq(steps.map(({ skillId }) => skillId));
 
 /** Each skill once, at the last level that the steps take it to. */
 export function finalLevels(steps: Steps): SkillLevel[] {

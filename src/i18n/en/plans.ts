@@ -45,6 +45,7 @@ export const plans = {
   add: {
     action: 'Add skill',
     toPlan: 'Add to plan',
+    existing: 'Existing plan',
     toExisting: 'Add to an existing plan',
     choosePlan: 'Add to which plan?',
     inPlan: 'In plan',

@@ -1,0 +1,5 @@
+import { ShipsScreen } from '@/components/ships/ShipsScreen';
+
+export default function Ship() {
+  return <ShipsScreen alone="detail" />;
+}

@@ -1,0 +1,5 @@
+import { ShipsScreen } from '@/components/ships/ShipsScreen';
+
+export default function Ships() {
+  return <ShipsScreen alone="list" />;
+}
