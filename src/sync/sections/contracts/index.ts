@@ -1,3 +1,7 @@
 import type { Section } from '../../section';
+import { contractItems } from './contractItems';
+import { contracts } from './contracts';
 
-export const contractSections: Section[] = [];
+export const contractSections: Section[] = [
+  { ...contracts, calls: [...contracts.calls, ...Object.values(contractItems.routes)] },
+];
