@@ -37,7 +37,10 @@ function contractsOf(db: Db, ownerIds: OwnerIds) {
     indexed by contractsById
     where other.contractId = own.contractId and ${ownedBy('other.ownerId', ownerIds)}
     and (other.precedence, other.ownerId) > (own.precedence, own.ownerId))`;
-  return db.selectFrom('contracts as own').where(ownedBy('own.ownerId', ownerIds)).where(isTheCopyThatCounts);
+  return db
+    .selectFrom('contracts as own')
+    .where(ownedBy('own.ownerId', ownerIds))
+    .where(isTheCopyThatCounts);
 }
 
 function filteredContracts(db: Db, { ownerIds, view, search, asOf }: ContractFilter) {
@@ -72,7 +75,11 @@ export async function countContracts(db: Db, filter: Omit<ContractFilter, 'view'
   const countIn = (view: ContractFilter['view']) =>
     sql<number>`${filteredContracts(db, { ...filter, view }).select(sql`count(*)`.as('count'))}`;
   return db
-    .selectNoFrom([countIn('open').as('open'), countIn('history').as('history'), countIn('alliance').as('alliance')])
+    .selectNoFrom([
+      countIn('open').as('open'),
+      countIn('history').as('history'),
+      countIn('alliance').as('alliance'),
+    ])
     .executeTakeFirstOrThrow();
 }
 
@@ -102,12 +109,13 @@ export async function listContractIds(db: Db, ownerId: number): Promise<number[]
 export function listContractItems(db: Db, ownerId: number, contractId: number) {
   return db
     .selectFrom('contractItems as item')
+    .leftJoin('prices', 'prices.typeId', 'item.typeId')
     .select([
       'item.typeId',
       'isIncluded',
       'isCopy',
       sql<number>`sum(quantity)`.as('quantity'),
-      sql<number>`iif(isCopy, 0, sum(quantity) * ${unitPrice('item.typeId')})`.as('value'),
+      sql<number>`iif(isCopy, 0, total(quantity * price))`.as('value'),
       typeName('item.typeId').as('typeName'),
       typeCategory('item.typeId').as('categoryId'),
     ])

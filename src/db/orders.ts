@@ -8,7 +8,8 @@ import type { Db } from './tables';
 
 export interface OrderFilter {
   ownerIds: OwnerIds;
-  view: 'selling' | 'buying' | 'history';
+  isHistory: boolean;
+  side: 'sell' | 'buy' | null;
   search: string;
   /** Orders that ended by this time belong to history. */
   asOf: number;
@@ -30,21 +31,20 @@ function ordersOf(db: Db, ownerIds: OwnerIds) {
     .where(isTheCopyThatCounts);
 }
 
-function filteredOrders(db: Db, { ownerIds, view, search, asOf }: OrderFilter) {
+function filteredOrders(db: Db, { ownerIds, isHistory, side, search, asOf }: OrderFilter) {
   const words = sql`concat_ws(' ', ${typeName('own.typeId')}, ${placeName('own.placeId')})`;
-  const orders = ordersOf(db, ownerIds).where(holdsWords(words, search));
-  if (view === 'history') {
+  const orders = ordersOf(db, ownerIds)
+    .where(holdsWords(words, search))
+    .$if(side !== null, (query) => query.where('isBuy', '=', side === 'buy' ? 1 : 0));
+  if (isHistory) {
     return orders.where((where) => where('isClosed', '=', 1).or('endsAt', '<=', asOf));
   }
-  return orders
-    .where('isClosed', '=', 0)
-    .where('endsAt', '>', asOf)
-    .where('isBuy', '=', view === 'buying' ? 1 : 0);
+  return orders.where('isClosed', '=', 0).where('endsAt', '>', asOf);
 }
 
 /** Open orders by the soonest to end, and history by the latest placed. */
 export function listOrders(db: Db, filter: OrderFilter, limit: number) {
-  const order = filter.view === 'history' ? sql`issuedAt desc, orderId` : sql`endsAt, orderId`;
+  const order = filter.isHistory ? sql`issuedAt desc, orderId` : sql`endsAt, orderId`;
   return db
     .selectFrom(filteredOrders(db, filter).selectAll().orderBy(order).limit(limit).as('shown'))
     .selectAll()

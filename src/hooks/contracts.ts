@@ -1,6 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { Failure } from '@/api/failures';
-import { countContracts, findContract, listContractItems, listContracts, listLiveContracts, type ContractFilter, type ListedContract } from '@/db/contracts';
+import {
+  countContracts,
+  findContract,
+  listContractItems,
+  listContracts,
+  listLiveContracts,
+  type ContractFilter,
+  type ListedContract,
+} from '@/db/contracts';
 import { contractTotalsOf } from '@/features/contracts/contract';
 import type { OwnerIds } from '@/features/owners';
 import { causeOf } from '@/features/sync/wording';
@@ -22,7 +30,8 @@ export function useContractTotals(ownerIds: OwnerIds) {
 
 export const useContracts = (filter: ContractFilter) => useGrowingRead(listContracts, filter);
 
-export const useContractCounts = (filter: Omit<ContractFilter, 'view'>) => useRead(countContracts, filter).data;
+export const useContractCounts = (filter: Omit<ContractFilter, 'view'>) =>
+  useRead(countContracts, filter).data;
 
 export const useContract = (contractId: number) => useRead(findContract, contractId);
 
@@ -34,7 +43,9 @@ export function useContractItems({ ownerId, contractId, kind }: ListedContract) 
   const { isOnline, holdReason } = useConnection();
   const owner = { id: ownerId, kind: useOwners().get(ownerId)?.kind ?? 'character' };
   const stored = useRead(listContractItems, ownerId, contractId);
-  const pullItems = useAction(({ sync }) => sync.pullNow(owner, contractItems, { contract_id: contractId }));
+  const pullItems = useAction(({ sync }) =>
+    sync.pullNow(owner, contractItems, { contract_id: contractId })
+  );
   const isSealed = kind === 'courier';
   const request = useQuery({
     queryKey: ['contractItems', ownerId, contractId],
@@ -58,7 +69,10 @@ export function useContractItems({ ownerId, contractId, kind }: ListedContract) 
   return {
     items: stored.data ?? [],
     whyNone: whyNone(),
-    cause: error instanceof Failure ? causeOf({ problem: error.problem, httpStatus: error.status }) : null,
+    cause:
+      error instanceof Failure
+        ? causeOf({ problem: error.problem, httpStatus: error.status })
+        : null,
     retry: stored.hasFailed ? stored.retry : () => void request.refetch(),
   } as const;
 }

@@ -6,6 +6,7 @@ import {
   type OrderFilter,
 } from '@/db/orders';
 import { readQueues, readReportedSkills } from '@/db/training';
+import { gameDayStart } from '@/features/gameDayStart';
 import { ORDER_SKILL_IDS, orderSlotsOf, type OrderSlots } from '@/features/orders/slots';
 import { orderTotalsOf } from '@/features/orders/state';
 import type { OwnerIds } from '@/features/owners';
@@ -17,8 +18,7 @@ import { useGrowingRead, useRead } from './useRead';
 
 export function useOrderTotals(ownerIds: OwnerIds) {
   const now = useNow();
-  const endOfDay = now - (now % DAY) + DAY;
-  const { data: tallies } = useRead(tallyOpenOrders, ownerIds, endOfDay);
+  const { data: tallies } = useRead(tallyOpenOrders, ownerIds, gameDayStart(now) + DAY);
   return tallies && orderTotalsOf(tallies, now);
 }
 

@@ -1,9 +1,21 @@
 import { sumBy } from 'es-toolkit';
 import { listBalances } from '@/db/wallet/balances';
-import { listJournal, listJournalKinds, readCashFlow, readNetOfDay, totalJournal, type JournalFilter } from '@/db/wallet/journal';
-import { listTransactions, totalTransactions, type TransactionFilter } from '@/db/wallet/transactions';
+import {
+  listJournal,
+  listJournalKinds,
+  readCashFlow,
+  readNetOfDay,
+  totalJournal,
+  type JournalFilter,
+} from '@/db/wallet/journal';
+import {
+  listTransactions,
+  totalTransactions,
+  type TransactionFilter,
+} from '@/db/wallet/transactions';
+import { gameDayStart } from '@/features/gameDayStart';
 import type { OwnerIds } from '@/features/owners';
-import { gameDayStart, MINUTE } from '@/features/time';
+import { MINUTE } from '@/features/time';
 import { useNow } from './useNow';
 import { useGrowingRead, useRead } from './useRead';
 
@@ -25,5 +37,8 @@ export function useJournal(filter: JournalFilter) {
 }
 
 export function useTransactions(filter: TransactionFilter) {
-  return { ...useGrowingRead(listTransactions, filter), totals: useRead(totalTransactions, filter).data };
+  return {
+    ...useGrowingRead(listTransactions, filter),
+    totals: useRead(totalTransactions, filter).data,
+  };
 }

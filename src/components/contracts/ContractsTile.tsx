@@ -10,7 +10,10 @@ function figuresOf({ open, overdue, dueToday, value }: ContractTotals) {
     overdue > 0 && t('contracts.tile.overdue', { count: overdue }),
     dueToday > 0 && t('contracts.tile.dueToday', { count: dueToday })
   );
-  const calm = open > 0 ? t('contracts.tile.worth', { value: formatCompact(value) }) : t('contracts.tile.quiet');
+  const calm =
+    open > 0
+      ? t('contracts.tile.worth', { value: formatCompact(value) })
+      : t('contracts.tile.quiet');
   return {
     value: t('contracts.tile.open', { total: formatCount(open) }),
     note: warning || calm,

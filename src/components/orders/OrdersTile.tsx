@@ -8,7 +8,7 @@ import { t } from '@/i18n';
 function noteOf({ onSale, inEscrow }: OrderTotals) {
   if (onSale > 0) return t('orders.tile.onSale', { value: formatCompact(onSale) });
   if (inEscrow > 0) return t('orders.tile.inEscrow', { value: formatCompact(inEscrow) });
-  return t('orders.empty.selling.title');
+  return t('orders.tile.quiet');
 }
 
 export function OrdersTile() {

@@ -3,7 +3,7 @@ import { formatCompact } from '@/features/format';
 
 export const SIDES = ['income', 'spending'] as const;
 
-export const SIDE_TONES = { income: 'good', spending: 'attention' } as const;
+export const SIDE_TONES = { income: 'good', spending: 'bad' } as const;
 
 export const formatChange = (change: number) => formatCompact(change, { signed: true });
 

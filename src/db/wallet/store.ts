@@ -1,6 +1,7 @@
 import { groupBy } from 'es-toolkit';
 import { sql, type Insertable } from 'kysely';
-import { DAY, gameDayStart } from '@/features/time';
+import { gameDayStart } from '@/features/gameDayStart';
+import { DAY } from '@/features/time';
 import { mayBeTransfer, type JournalEntry } from '@/features/wallet/journal';
 import { insertRows } from '../bulk';
 import { mention } from '../names/mentions';

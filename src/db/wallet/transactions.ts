@@ -11,7 +11,12 @@ export interface TransactionFilter extends WalletFilter {
 
 export type ListedTransaction = Awaited<ReturnType<typeof listTransactions>>[number];
 
-export const ALL_TRANSACTIONS: TransactionFilter = { ownerIds: null, division: null, search: '', side: null };
+export const ALL_TRANSACTIONS: TransactionFilter = {
+  ownerIds: null,
+  division: null,
+  search: '',
+  side: null,
+};
 
 const isTheCopyThatCounts = sql<SqlBool>`(not own.isForCorporation or not exists (
   select 1 from marketTransactions as other
@@ -19,7 +24,8 @@ const isTheCopyThatCounts = sql<SqlBool>`(not own.isForCorporation or not exists
   and (other.at, other.transactionId, other.isBuy) = (own.at, own.transactionId, own.isBuy)))`;
 
 function namesHold(word: string) {
-  const named = (table: string) => sql`(select id from ${sql.table(table)} where ${holdsWords('name', word)})`;
+  const named = (table: string) =>
+    sql`(select id from ${sql.table(table)} where ${holdsWords('name', word)})`;
   return sql<SqlBool>`(own.typeId in ${named('itemTypes')}
     or own.placeId in ${named('places')}
     or own.clientId in ${named('names')})`;
@@ -30,7 +36,9 @@ function filteredTransactions(db: Db, filter: TransactionFilter) {
     .selectFrom('marketTransactions as own')
     .where(inWallets(filter))
     .where((where) => where.and(searchWords(filter.search).map(namesHold)))
-    .$if(filter.side !== null, (query) => query.where('isBuy', '=', filter.side === 'bought' ? 1 : 0))
+    .$if(filter.side !== null, (query) =>
+      query.where('isBuy', '=', filter.side === 'bought' ? 1 : 0)
+    )
     .where(isTheCopyThatCounts);
 }
 
@@ -66,6 +74,9 @@ export async function hasTransaction(
   db: Db,
   key: { ownerId: number; division: number; transactionId: number }
 ) {
-  const found = db.selectFrom('marketTransactions').select('at').where((where) => where.and(key));
+  const found = db
+    .selectFrom('marketTransactions')
+    .select('at')
+    .where((where) => where.and(key));
   return (await found.orderBy('at', 'desc').limit(1).executeTakeFirst()) !== undefined;
 }

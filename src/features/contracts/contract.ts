@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import { sumBy } from 'es-toolkit';
 import { latestPassed } from '../deadlines';
 import { DAY } from '../time';
@@ -30,7 +30,8 @@ export interface Contract {
 
 const ENDINGS = ['finished', 'cancelled', 'rejected', 'failed', 'deleted', 'reversed'] as const;
 
-export type ContractState = 'outstanding' | 'expired' | 'inProgress' | 'overdue' | 'unknown' | (typeof ENDINGS)[number];
+export type ContractState =
+  'outstanding' | 'expired' | 'inProgress' | 'overdue' | 'unknown' | (typeof ENDINGS)[number];
 
 interface Timed {
   status: string;

@@ -12,7 +12,6 @@ export interface DayFlow {
 }
 
 export type CashFlow = ReturnType<typeof cashFlowOf>;
-export type CashFlowSide = CashFlow['income'];
 
 function sideOf(flows: readonly DayFlow[], side: 'income' | 'spending') {
   const moving = flows.filter((flow) => flow[side] > 0);

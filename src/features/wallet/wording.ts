@@ -20,5 +20,7 @@ export function kindLabel(kind: string): string {
 /** Null for a character's wallet, which needs no name. */
 export function divisionLabel(division: number, name: string | null): string | null {
   if (division === PERSONAL_DIVISION) return null;
-  return name ?? t(division === MASTER_DIVISION ? 'wallet.master' : 'wallet.division', { division });
+  return (
+    name ?? t(division === MASTER_DIVISION ? 'wallet.master' : 'wallet.division', { division })
+  );
 }

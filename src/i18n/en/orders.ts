@@ -1,7 +1,12 @@
 export const orders = {
   title: 'Orders',
   sections: { open: 'Market orders', history: 'Order history' },
-  tile: { open: '%{total} open', onSale: '%{value} on sale', inEscrow: '%{value} in escrow' },
+  tile: {
+    open: '%{total} open',
+    onSale: '%{value} on sale',
+    inEscrow: '%{value} in escrow',
+    quiet: 'Nothing on sale',
+  },
   onSale: 'On sale',
   inEscrow: 'In escrow',
   slotsUsed: 'Slots used',
@@ -9,22 +14,22 @@ export const orders = {
   freeSlots: '%{free} free',
   full: 'Full',
   view: 'Which orders',
-  views: { selling: 'Selling', buying: 'Buying', history: 'History', slots: 'Slots' },
+  views: { open: 'Open', history: 'History', slots: 'Slots' },
+  sides: { sell: 'Sell', buy: 'Buy' },
+  noneOnSide: { sell: 'No sell orders', buy: 'No buy orders' },
   search: 'Item or place',
   count: { one: '1 order', other: '%{total} orders' },
   byCharacter: 'By character',
-  sold: '%{part} of %{total} sold at %{price}',
-  bought: '%{part} of %{total} bought at %{price}',
+  sellAt: 'Sell at %{price}',
+  buyAt: 'Buy at %{price}',
+  filledOf: '%{part} of %{total} filled',
+  placed: 'Placed %{day}',
   timeLeft: '%{span} left',
-  states: { open: 'Open', filled: 'Filled', expired: 'Expired', cancelled: 'Cancelled' },
+  states: { filled: 'Filled', expired: 'Expired', cancelled: 'Cancelled' },
   empty: {
-    selling: {
-      title: 'Nothing on sale',
-      message: 'Sell orders placed in the game appear here within 20 minutes.',
-    },
-    buying: {
-      title: 'No buy orders',
-      message: 'Buy orders placed in the game appear here within 20 minutes.',
+    open: {
+      title: 'No open orders',
+      message: 'Buy and sell orders placed in the game appear here within 20 minutes.',
     },
     history: {
       title: 'No past orders',

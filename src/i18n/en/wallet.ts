@@ -1,25 +1,31 @@
 export const wallet = {
   title: 'Wallet',
-  sections: { journal: 'Wallet journal', transactions: 'Market transactions', divisions: 'Division names' },
+  sections: {
+    journal: 'Wallet journal',
+    transactions: 'Market transactions',
+    divisions: 'Division names',
+  },
   tile: { today: '%{change} today', quiet: 'No change today' },
   balance: 'Balance',
   master: 'Master wallet',
   division: 'Division %{division}',
   characters: 'Characters',
   flows: { income: 'Income', spending: 'Spending', transfers: 'Own transfers' },
-  net: 'Net',
+  net: '%{change} net',
+  in: 'In',
+  out: 'Out',
+  balanceAfter: 'Balance %{balance}',
+  forCorporation: 'For the corporation',
   ownTransfer: 'Own transfer',
   lastDays: 'Last %{days} days',
   daysUpTo: '%{days} days to %{day}',
   biggest: { income: 'Biggest income', spending: 'Biggest spending' },
-  noneInPeriod: 'None in these days',
   view: 'Wallet view',
   views: { journal: 'Journal', transactions: 'Market', sources: 'Sources', balances: 'Balances' },
   searchJournal: 'Search the journal',
   searchTransactions: 'Item, place or trader',
   entries: { one: '1 entry', other: '%{total} entries' },
   transactions: { one: '1 transaction', other: '%{total} transactions' },
-  counting: 'Counting…',
   kindFilter: {
     title: 'Show entry types',
     all: 'All types',
@@ -33,7 +39,8 @@ export const wallet = {
   empty: {
     journal: {
       title: 'No journal entries yet',
-      message: 'Every payment appears here within an hour, and stays after the game’s 30 days are up.',
+      message:
+        'Every payment appears here within an hour, and stays after the game’s 30 days are up.',
     },
     transactions: {
       title: 'No market transactions yet',
@@ -43,7 +50,10 @@ export const wallet = {
       title: 'No income or spending yet',
       message: 'Once ISK moves, this shows where it comes from and where it goes.',
     },
-    balances: { title: 'No balances yet', message: 'Each wallet appears here after its first sync.' },
+    balances: {
+      title: 'No balances yet',
+      message: 'Each wallet appears here after its first sync.',
+    },
     filtered: { title: 'Nothing matches', message: 'Try fewer words, or turn a filter off.' },
   },
   otherKind: 'Other',

@@ -38,30 +38,28 @@ const contract = z
     date_accepted: maybe(time),
     date_completed: maybe(time),
   })
-  .transform(
-    (row): Contract => ({
-      contractId: row.contract_id,
-      kind: row.type,
-      status: row.status,
-      title: row.title || null,
-      issuerId: row.issuer_id,
-      forCorporationId: row.for_corporation ? row.issuer_corporation_id : null,
-      assigneeId: row.assignee_id,
-      acceptorId: row.acceptor_id,
-      startId: row.start_location_id,
-      endId: row.end_location_id,
-      price: row.price,
-      reward: row.reward,
-      collateral: row.collateral,
-      buyout: row.buyout,
-      volume: row.volume,
-      daysToComplete: row.days_to_complete,
-      issuedAt: row.date_issued,
-      expiresAt: row.date_expired,
-      acceptedAt: row.date_accepted,
-      completedAt: row.date_completed,
-    })
-  );
+  .transform((row): Contract => ({
+    contractId: row.contract_id,
+    kind: row.type,
+    status: row.status,
+    title: row.title || null,
+    issuerId: row.issuer_id,
+    forCorporationId: row.for_corporation ? row.issuer_corporation_id : null,
+    assigneeId: row.assignee_id,
+    acceptorId: row.acceptor_id,
+    startId: row.start_location_id,
+    endId: row.end_location_id,
+    price: row.price,
+    reward: row.reward,
+    collateral: row.collateral,
+    buyout: row.buyout,
+    volume: row.volume,
+    daysToComplete: row.days_to_complete,
+    issuedAt: row.date_issued,
+    expiresAt: row.date_expired,
+    acceptedAt: row.date_accepted,
+    completedAt: row.date_completed,
+  }));
 
 export const contracts = sectionOf({
   id: 'contracts',
@@ -85,11 +83,20 @@ export const contracts = sectionOf({
     const goneIds = difference(await listContractIds(tx, owner.id), listedIds);
     for (const contractId of goneIds) await forgetItems(tx, owner, contractId);
 
-    const rows = listed.map((each) => ({ ...each, ...listingOf(each, owner), dueAt: deadlineOf(each) }));
+    const rows = listed.map((each) => ({
+      ...each,
+      ...listingOf(each, owner),
+      dueAt: deadlineOf(each),
+    }));
     await replaceRows(tx, 'contracts', { ownerId: owner.id }, rows);
 
     const places = listed.flatMap(({ startId, endId }) => [startId, endId]);
-    const parties = listed.flatMap((each) => [each.issuerId, each.forCorporationId, each.assigneeId, each.acceptorId]);
+    const parties = listed.flatMap((each) => [
+      each.issuerId,
+      each.forCorporationId,
+      each.assigneeId,
+      each.acceptorId,
+    ]);
     await mention(tx, { places, parties }, characterId);
   },
 });

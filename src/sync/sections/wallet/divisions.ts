@@ -18,7 +18,9 @@ export const divisions = sectionOf({
   },
   reply: single(z.object({ wallet: z.array(named).default([]) })),
   store(tx, { wallet }, { owner }) {
-    const renamed = wallet.flatMap(({ division, name }) => (division && name ? { division, name } : []));
+    const renamed = wallet.flatMap(({ division, name }) =>
+      division && name ? { division, name } : []
+    );
     return replaceRows(tx, 'walletDivisions', { ownerId: owner.id }, renamed);
   },
 });

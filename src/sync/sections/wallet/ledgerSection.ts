@@ -15,7 +15,11 @@ interface Ledger<Row> extends Pick<Section, 'label'> {
   /** Also the last part of its path. */
   id: 'journal' | 'transactions';
   reply: ReplyShape<Row[]>;
-  store(tx: Db, rows: (Row & { ownerId: number; division: number })[], characterId?: number): Promise<void>;
+  store(
+    tx: Db,
+    rows: (Row & { ownerId: number; division: number })[],
+    characterId?: number
+  ): Promise<void>;
 }
 
 export const divisionIn = (params: RouteParams) => Number(params.division);
@@ -27,7 +31,12 @@ async function divisionsOf({ db, owner }: Job) {
 }
 
 /** A list that only grows, kept for a character's wallet or for each of a corporation's. */
-export function ledgerSection<Row extends { at: number }>({ id, label, reply, store }: Ledger<Row>): Section {
+export function ledgerSection<Row extends { at: number }>({
+  id,
+  label,
+  reply,
+  store,
+}: Ledger<Row>): Section {
   const resource = resourceOf({
     routes: {
       character: {

@@ -1,0 +1,4 @@
+import { useDetailParam } from '@/components/shell';
+
+export const useChosenContract = () =>
+  useDetailParam('contract', (id) => `/stats/contracts?contract=${id}`);

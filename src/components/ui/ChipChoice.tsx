@@ -1,0 +1,24 @@
+import { FilterChip } from './FilterChip';
+import type { Option, OptionValue } from './options';
+
+interface ChipChoiceProps<Value extends OptionValue> {
+  options: readonly Option<Value>[];
+  value: Value | null;
+  onChange: (value: Value | null) => void;
+}
+
+/** Chips for a `ChipRow`, of which at most one is on. Pressing that one turns it off. */
+export function ChipChoice<Value extends OptionValue>({
+  options,
+  value,
+  onChange,
+}: ChipChoiceProps<Value>) {
+  return options.map((option) => (
+    <FilterChip
+      key={option.value}
+      label={option.label}
+      isActive={option.value === value}
+      onPress={() => onChange(option.value === value ? null : option.value)}
+    />
+  ));
+}
