@@ -3,6 +3,7 @@ import type { Bundle, BundleTable, Edition, PackedTable } from '@/features/gameD
 import bundledEdition from '~/assets/gameData/edition.json';
 import { idList } from '../bulk';
 import type { Db } from '../tables';
+import { releaseTypeReplies } from './typeReplies';
 
 export interface GameDataSource {
   edition: Edition;
@@ -46,6 +47,8 @@ export async function seedGameData(db: Db, { edition, load } = bundled): Promise
   const bundle = await load();
   await db.transaction().execute(async (trx) => {
     if (seeded) await forgetDetailsOf(trx, bundle.itemTypes);
+    // The rows that those ETags vouched for are about to be overwritten.
+    await releaseTypeReplies(trx);
     for (const table of Object.keys(bundle) as BundleTable[]) {
       await writeTable(trx, table, bundle[table]);
     }

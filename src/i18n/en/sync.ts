@@ -14,6 +14,9 @@ export const sync = {
     prices: 'Market prices',
     names: 'Names',
     structures: 'Structure names',
+    typeListing: 'New ships and skills',
+    gameDataGaps: 'New items and places',
+    typeRereads: 'Ship and skill changes',
   },
   problems: {
     server: 'The game’s server had an error',

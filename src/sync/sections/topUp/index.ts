@@ -1,3 +1,5 @@
-import type { Section } from '../../section';
+import { gameDataGaps } from './gaps';
+import { typeListing } from './typeListing';
+import { typeRereads } from './typeRereads';
 
-export const topUpSections: Section[] = [];
+export const topUpSections = [typeListing, gameDataGaps, typeRereads];

@@ -1,0 +1,27 @@
+import { Postponed } from '@/api/failures';
+import { readTypeListing } from '@/db/gameData/typeListing';
+import { listTypesToReread } from '@/db/gameData/typeReplies';
+import { isOver } from '@/features/sync/sectionStatus';
+import { MINUTE } from '@/features/time';
+import { lookUp, SLICE } from './lookUp';
+import { restingChoreOf } from './restingChore';
+import { groups, types } from './typeLookups';
+
+const QUIET_AFTER_LISTING = MINUTE;
+const REST_BETWEEN_SLICES = 10 * MINUTE;
+
+/** Hulls and skills change, so each is read again monthly, a slice with each sync. */
+export const typeRereads = restingChoreOf({
+  id: 'typeRereads',
+  label: 'sync.sections.typeRereads',
+  calls: [types.route, groups.route],
+  watches: ['typeListing'],
+  async run(job) {
+    const listing = await readTypeListing(job.db);
+    if (!listing) return 0;
+    const quiet = { from: listing.listedAt, until: listing.listedAt + QUIET_AFTER_LISTING };
+    if (!isOver(quiet, job.now())) throw new Postponed(quiet.until);
+    await lookUp(job, types, await listTypesToReread(job.db, job.now(), SLICE));
+    return REST_BETWEEN_SLICES;
+  },
+});
