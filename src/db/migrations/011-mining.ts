@@ -1,3 +1,12 @@
 import { statements } from './statements';
 
-export const mining = statements();
+export const mining = statements(
+  `create table miningEntries (
+    characterId integer not null references characters on delete cascade,
+    day text not null,
+    systemId integer not null,
+    typeId integer not null,
+    quantity integer not null,
+    primary key (characterId, day, systemId, typeId)
+  ) without rowid`
+);

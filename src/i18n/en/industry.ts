@@ -1,1 +1,46 @@
-export const industry = {};
+export const industry = {
+  title: 'Industry',
+  section: 'Industry jobs',
+  tile: {
+    ready: '%{total} ready',
+    running: '%{total} running',
+    paused: '%{total} paused',
+    none: 'No jobs',
+    slots: '%{free} of %{total} slots free',
+  },
+  states: { ready: 'Ready', running: 'Running', paused: 'Paused' },
+  nextReady: 'Next ready in',
+  activities: {
+    manufacturing: 'Manufacturing',
+    timeResearch: 'Time research',
+    materialResearch: 'Material research',
+    copying: 'Copying',
+    invention: 'Invention',
+    reaction: 'Reaction',
+    other: 'Industry job',
+  },
+  slotKinds: { manufacturing: 'Manufacturing', science: 'Science', reactions: 'Reactions' },
+  view: 'Jobs or free slots',
+  views: { jobs: 'Jobs', slots: 'Free slots' },
+  search: 'Product or place',
+  runs: { one: '1 run', other: '%{total} runs' },
+  installedBy: '%{owner}, by %{installer}',
+  forOwner: 'For %{owner}',
+  byCharacter: 'By character',
+  free: '%{free} of %{total} free',
+  full: 'All %{total} in use',
+  empty: {
+    jobs: {
+      title: 'No jobs running',
+      message: 'Jobs installed in the game appear here, and stay until they are delivered.',
+    },
+    activity: {
+      title: 'No jobs of this kind',
+      message: 'Tap the activity again to see every job.',
+    },
+    slots: {
+      title: 'No slots here',
+      message: 'A corporation’s jobs take the slots of the characters who install them.',
+    },
+  },
+};

@@ -1,3 +1,3 @@
-import type { Section } from '../../section';
+import { jobs } from './jobs';
 
-export const industrySections: Section[] = [];
+export const industrySections = [jobs];

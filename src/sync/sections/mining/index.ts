@@ -1,3 +1,3 @@
-import type { Section } from '../../section';
+import { mining } from './ledger';
 
-export const miningSections: Section[] = [];
+export const miningSections = [mining];

@@ -1,3 +1,4 @@
-import type { Section } from '../../section';
+import { colonies } from './colonies';
+import { planetNames } from './planetNames';
 
-export const planetSections: Section[] = [];
+export const planetSections = [colonies, planetNames];
