@@ -36,6 +36,10 @@ const onPhone = (platform) => ({
   displayName: platform,
   preset: path.dirname(require.resolve(`jest-expo/${platform}/jest-preset`)),
   testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
+  // Added to the preset's transforms, which leave these files out.
+  transform: {
+    '\\.mjs$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform } }],
+  },
   transformIgnorePatterns: transformOnly([...publishedAsModules, ...publishedForMetro]),
   setupFilesAfterEnv: ['<rootDir>/test/native/setup.js'],
   moduleNameMapper,
