@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { MiningGrouping, MiningShare, MiningYield } from '@/features/mining/ledger';
+import type { MiningDay, MiningGrouping, MiningShare } from '@/features/mining/ledger';
 import type { OwnerIds } from '@/features/owners';
 import { insertRows, upsertRows } from './bulk';
 import { partyName, placeName, placeSecurity, typeName } from './names/lookups';
@@ -45,10 +45,7 @@ const sums = [
 ] as const;
 
 /** Oldest first. A day without mining is absent. */
-export function sumMiningByDay(
-  db: Db,
-  filter: MiningFilter
-): Promise<(MiningYield & { day: string })[]> {
+export function sumMiningByDay(db: Db, filter: MiningFilter): Promise<MiningDay[]> {
   return filteredMining(db, filter)
     .select(['day', ...sums])
     .groupBy('day')

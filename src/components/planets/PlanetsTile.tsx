@@ -8,7 +8,7 @@ import { t } from '@/i18n';
 function noteOf({ stopped, next }: ColonyTotals, now: number) {
   if (stopped) return t('planets.tile.stopped', { count: stopped, total: formatCount(stopped) });
   if (next) return t('planets.tile.nextStop', { span: formatSpan(next.endsAt - now) });
-  return t('planets.groups.other');
+  return t('planets.states.noExtractors');
 }
 
 export function PlanetsTile() {

@@ -18,7 +18,7 @@ export interface JobTally extends JobEnd {
   count: number;
 }
 
-export type JobTotals = Record<JobState, number> & { nextEndsAt: number | null };
+export type JobTotals = Record<JobState, number>;
 
 /** The game calls a job active until it is delivered, so the clock decides when it is ready. */
 export function jobStateOf({ status, endsAt }: JobEnd, now: number): JobState {
@@ -35,13 +35,7 @@ export function jobProgressOf(job: TimedJob, now: number): number {
 }
 
 export function jobTotalsOf(tallies: readonly JobTally[], now: number): JobTotals {
-  const totals: JobTotals = { ready: 0, running: 0, paused: 0, nextEndsAt: null };
-  for (const tally of tallies) {
-    const state = jobStateOf(tally, now);
-    totals[state] += tally.count;
-    if (state === 'running') {
-      totals.nextEndsAt = Math.min(totals.nextEndsAt ?? Infinity, tally.endsAt);
-    }
-  }
+  const totals = { ready: 0, running: 0, paused: 0 };
+  for (const tally of tallies) totals[jobStateOf(tally, now)] += tally.count;
   return totals;
 }

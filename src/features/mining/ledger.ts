@@ -7,6 +7,8 @@ export type MiningGrouping = (typeof MINING_GROUPINGS)[number];
 export const MINING_PERIODS = ['week', 'month', 'all'] as const;
 export type MiningPeriod = (typeof MINING_PERIODS)[number];
 
+export const USUAL_PERIOD: MiningPeriod = 'month';
+
 const DAYS_IN = { week: 7, month: 30 };
 // Any more bars would be thinner than a phone can draw.
 const MOST_CHARTED_DAYS = 180;
@@ -17,6 +19,8 @@ export interface MiningYield {
   /** At today's prices. */
   value: number;
 }
+
+export type MiningDay = MiningYield & { day: string };
 
 /** What was mined of one ore, by one character, or in one system. */
 export interface MiningShare extends MiningYield {

@@ -35,6 +35,9 @@ export interface Colony extends NamedPlanet {
   products: Product[];
 }
 
+/** In the order that a list shows them. */
+export const COLONY_STATES = ['stopped', 'extracting', 'noExtractors', 'unread'] as const;
+
 type Ending = Pick<Extractor, 'endsAt'>;
 
 /** An extractor with no end was never started, so it is as stopped as one that ran out. */
@@ -53,6 +56,12 @@ export function extractionOf<E extends Ending>(extractors: readonly E[], now: nu
     stopped: extractors.length - running.length,
     next: minBy(running, ({ endsAt }) => endsAt),
   };
+}
+
+export function colonyStateOf(colony: Colony, now: number): (typeof COLONY_STATES)[number] {
+  if (!colony.isLayoutKnown) return 'unread';
+  if (colony.extractors.length === 0) return 'noExtractors';
+  return colony.extractors.every((each) => isExtracting(each, now)) ? 'extracting' : 'stopped';
 }
 
 /** How much of its programme an extractor has run, from 0 to 1. */

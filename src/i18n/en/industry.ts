@@ -9,7 +9,7 @@ export const industry = {
     slots: '%{free} of %{total} slots free',
   },
   states: { ready: 'Ready', running: 'Running', paused: 'Paused' },
-  nextReady: 'Next ready in',
+  partOf: '%{part} of %{total}',
   activities: {
     manufacturing: 'Manufacturing',
     timeResearch: 'Time research',
@@ -28,7 +28,6 @@ export const industry = {
   forOwner: 'For %{owner}',
   byCharacter: 'By character',
   free: '%{free} of %{total} free',
-  full: 'All %{total} in use',
   empty: {
     jobs: {
       title: 'No jobs running',

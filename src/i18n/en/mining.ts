@@ -7,7 +7,7 @@ export const mining = {
   volume: 'Volume',
   quantity: 'Units',
   units: { one: '1 unit', other: '%{total} units' },
-  chart: { value: 'ISK a day, at today’s prices', volume: 'm³ a day' },
+  chart: { value: 'ISK at today’s prices', volume: 'Volume in m³' },
   grouping: 'Totals by',
   groupings: { ore: 'Ore', character: 'Character', system: 'System' },
   noPrice: 'No price',
@@ -15,6 +15,5 @@ export const mining = {
     title: 'Nothing mined',
     inPeriod: 'Nothing mined in this period',
     message: 'Ore, ice and gas mined in the game appear here, and are kept beyond its 30 days.',
-    showAll: 'Show all time',
   },
 };

@@ -11,7 +11,12 @@ export const planets = {
   partOf: '%{part} of %{total}',
   nextStop: 'Next stops in',
   search: 'Planet, resource or product',
-  groups: { stopped: 'Needs a restart', extracting: 'Extracting', other: 'No extractors' },
+  states: {
+    stopped: 'Needs a restart',
+    extracting: 'Extracting',
+    noExtractors: 'No extractors',
+    unread: 'Not read yet',
+  },
   types: {
     barren: 'Barren planet',
     gas: 'Gas planet',
@@ -26,6 +31,7 @@ export const planets = {
   inSystem: '%{planet} in %{system}',
   stopped: 'Stopped',
   someStopped: '%{stopped} of %{total} stopped',
+  nextIn: 'Next in %{span}',
   neverStarted: 'Never started',
   noResource: 'No resource chosen',
   extracts: 'Extracts',

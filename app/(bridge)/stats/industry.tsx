@@ -1,0 +1,1 @@
+export { IndustryScreen as default } from '@/components/industry/IndustryScreen';

@@ -1,0 +1,1 @@
+export { MiningScreen as default } from '@/components/mining/MiningScreen';

@@ -1,0 +1,1 @@
+export { PlanetsScreen as default } from '@/components/planets/PlanetsScreen';
