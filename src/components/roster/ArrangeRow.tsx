@@ -23,7 +23,7 @@ export function ArrangeRow({ id, name, isFirst, isLast, onMove }: ArrangeRowProp
           </VStack>
         </Sortable.Handle>
         <Portrait id={id} />
-        <AppText variant="name" numberOfLines={1} style={styles.name}>
+        <AppText variant="name" numberOfLines={1} style={styles.name} testID="roster-name">
           {name}
         </AppText>
         <IconButton

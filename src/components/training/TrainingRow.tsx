@@ -1,57 +1,105 @@
 import { router } from 'expo-router';
-import { formatDateTime, formatSpan, formatSpRate, joinFacts } from '@/features/format';
+import { StyleSheet } from 'react-native';
+import { formatAgo, formatDateTime, formatSpan, formatSpRate, joinFacts } from '@/features/format';
 import type { RosterCharacter } from '@/features/roster/character';
 import { DAY } from '@/features/time';
 import { spPerHour } from '@/features/training/queue';
-import type { CharacterTraining } from '@/features/training/standing';
+import type { RunningTraining, StoppedTraining } from '@/features/training/standing';
 import { entryLabel, stoppageNote } from '@/features/training/wording';
 import { useTraining } from '@/hooks/training';
 import { t } from '@/i18n';
 import { Portrait } from '../game';
-import { AppText, HStack, ListRow, type ListRowProps } from '../ui';
+import { AppText, HStack, ListRow, useLayout, VStack, type ListRowProps } from '../ui';
+import { TrainingLine } from './TrainingLine';
 import { TrainingPill } from './TrainingPill';
+
+type Facts = Partial<ListRowProps>;
 
 const ENDS_SOON = DAY;
 
-function factsOf(training: CharacterTraining | null, now: number): Partial<ListRowProps> {
-  if (!training) return { subtitle: t('roster.sync.notSynced') };
-  if (training.state !== 'training') {
-    return {
-      trailing: <TrainingPill state={training.state} />,
-      value: stoppageNote(training, now),
-    };
-  }
-
-  const { current, queued, queueEndsAt } = training;
+function stoppedFacts(training: StoppedTraining, now: number): Facts {
+  const stoppedAt = training.state === 'paused' ? null : training.stoppedAt;
   return {
-    subtitle: joinFacts(entryLabel(current), formatSpan(current.endsAt - now)),
+    subtitle:
+      stoppedAt === null
+        ? stoppageNote(training, now)
+        : t('roster.training.stoppedAgo', { ago: formatAgo(stoppedAt, now) }),
+    trailing: <TrainingPill state={training.state} />,
+  };
+}
+
+function queueWords({ current, queued, queueEndsAt }: RunningTraining, now: number) {
+  return {
+    rate: formatSpRate(spPerHour(current)),
+    length: t('roster.training.skills', { count: queued.length }),
+    timeLeft: formatSpan(queueEndsAt - now),
+    tone: queueEndsAt - now < ENDS_SOON ? 'attention' : 'plain',
+    end: t('roster.training.queueEnds', { when: formatDateTime(queueEndsAt, now) }),
+  } as const;
+}
+
+function stackedFacts(training: RunningTraining, now: number): Facts {
+  const { rate, length, timeLeft, tone, end } = queueWords(training, now);
+  return {
+    subtitle: entryLabel(training.current),
     subtitleTone: 'soft',
-    value: formatSpan(queueEndsAt - now),
-    valueTone: queueEndsAt - now < ENDS_SOON ? 'attention' : 'plain',
-    subValue: t('roster.training.skills', { count: queued.length }),
+    value: timeLeft,
+    valueTone: tone,
+    subValue: length,
     subValueTone: 'soft',
     footer: (
       <HStack wraps justify="space-between">
         <AppText variant="caption" tone="muted">
-          {formatSpRate(spPerHour(current))}
+          {rate}
         </AppText>
         <AppText variant="caption" tone="muted">
-          {t('character.queue.ends', { when: formatDateTime(queueEndsAt, now) })}
+          {end}
         </AppText>
       </HStack>
     ),
   };
 }
 
+function factsInColumns(training: RunningTraining, now: number): Facts {
+  const { rate, length, timeLeft, tone, end } = queueWords(training, now);
+  return {
+    subtitle: joinFacts(length, rate),
+    trailing: (
+      <>
+        <VStack gap="none" style={styles.current}>
+          <TrainingLine training={training} now={now} />
+        </VStack>
+        <VStack gap="none" align="flex-end" style={styles.queue}>
+          <AppText variant="strong" tone={tone}>
+            {timeLeft}
+          </AppText>
+          <AppText variant="caption" tone="muted" align="right">
+            {end}
+          </AppText>
+        </VStack>
+      </>
+    ),
+  };
+}
+
 export function TrainingRow({ character }: { character: RosterCharacter }) {
   const { training, now } = useTraining(character);
+  const runningFacts = useLayout().isSplit ? factsInColumns : stackedFacts;
+  const facts =
+    training &&
+    (training.state === 'training' ? runningFacts(training, now) : stoppedFacts(training, now));
   return (
     <ListRow
       leading={<Portrait id={character.id} />}
       title={character.name}
-      {...factsOf(training, now)}
+      {...(facts ?? { subtitle: t('roster.sync.notSynced') })}
       onPress={() => router.push(`/character/${character.id}/queue`)}
       testID="training-row"
     />
   );
 }
+
+const styles = StyleSheet.create({
+  current: { width: 300 },
+  queue: { width: 210 },
+});

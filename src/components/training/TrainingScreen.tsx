@@ -1,5 +1,5 @@
 import { partition } from 'es-toolkit';
-import { formatSpan, formatSpRate } from '@/features/format';
+import { formatCount, formatSpan } from '@/features/format';
 import { isStopped, sortByUrgency, trainingOf, trainingTotals } from '@/features/training/standing';
 import { stoppageTally, trainingShare } from '@/features/training/wording';
 import { useOwnerScope } from '@/hooks/ownerScope';
@@ -31,7 +31,7 @@ function TrainingList() {
           { label: t('roster.training.title'), value: trainingShare(totals) },
           {
             label: t('roster.training.combinedRate'),
-            value: formatSpRate(totals.spPerHour || null),
+            value: formatCount(totals.spPerHour),
             tone: 'accent',
           },
           {

@@ -1,0 +1,18 @@
+import type { Locator, Page } from '@playwright/test';
+
+export function signInDialog(page: Page) {
+  const dialog = page.getByRole('dialog');
+  return {
+    dialog,
+    button: (name: string) => dialog.getByRole('button', { name, exact: true }),
+
+    /** Presses a button that opens the sign-in page, and follows a link there. */
+    async signInThrough(button: Locator, link: string) {
+      const [popup] = await Promise.all([page.waitForEvent('popup'), button.click()]);
+      await Promise.all([
+        popup.waitForEvent('close'),
+        popup.getByRole('link', { name: link, exact: true }).click({ noWaitAfter: true }),
+      ]);
+    },
+  };
+}
