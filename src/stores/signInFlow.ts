@@ -1,10 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import type { Core } from '@/bootstrap/core';
-import { listDirectors } from '@/db/directors';
 import { listCharacterIds } from '@/db/roster';
 import { MOST_CHARACTERS } from '@/features/roster/character';
 import type { SignInFault, SignInIntent, SignInOutcome } from '@/features/signIn/outcome';
-import { CHARACTER_SCOPES, DIRECTOR_SCOPES } from '@/features/signIn/scopes';
 import type { ShownOutcome } from '@/features/signIn/wording';
 
 const ADD = { kind: 'add' } as const;
@@ -26,14 +24,8 @@ export function createSignInFlow({ db, signIn, progress, services }: Core) {
 
   async function attempt(intent: SignInIntent, isPrivate: boolean): Promise<SignInOutcome> {
     if (!progress.getState().isOnline) return failure('unreachable', intent);
-    if (intent.kind === 'add') {
-      const isFull = (await listCharacterIds(db)).length >= MOST_CHARACTERS;
-      return isFull ? failure('rosterFull', intent) : signIn.start({ intent, isPrivate });
-    }
-    const directors = await listDirectors(db);
-    const isDirector = directors.some(({ characterId }) => characterId === intent.characterId);
-    const scopes = isDirector ? DIRECTOR_SCOPES : CHARACTER_SCOPES;
-    return signIn.start({ intent, scopes, isPrivate });
+    const isFull = intent.kind === 'add' && (await listCharacterIds(db)).length >= MOST_CHARACTERS;
+    return isFull ? failure('rosterFull', intent) : signIn.start({ intent, isPrivate });
   }
 
   async function start(intent: SignInIntent, { isPrivate = false } = {}) {

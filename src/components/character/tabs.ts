@@ -2,6 +2,14 @@ import type { ComponentType } from 'react';
 import type { RosterCharacter } from '@/features/roster/character';
 import { ROSTER_SECTION_IDS } from '@/features/sync/freshness';
 import { t } from '@/i18n';
+import type { en } from '@/i18n/en';
+import { AssetList } from '../assets/AssetList';
+import { ASSET_SECTION_IDS } from '../assets/sectionIds';
+import { INDUSTRY_SECTION_IDS, IndustryList } from '../industry/IndustryList';
+import { KILLMAIL_SECTION_IDS, KillmailList } from '../killmails/KillmailList';
+import { PlansTab } from '../plans/PlansTab';
+import { TRAINEE_SECTION_IDS } from '../skills/sections';
+import { WALLET_SECTION_IDS, WalletList } from '../wallet/WalletList';
 import { OverviewTab } from './overview/OverviewTab';
 import { QueueTab } from './QueueTab';
 import { SkillsTab } from './SkillsTab';
@@ -15,22 +23,25 @@ export interface CharacterTab {
   Component: ComponentType<{ character: RosterCharacter }>;
 }
 
-export const OVERVIEW_TAB: CharacterTab = {
-  name: 'overview',
-  label: t('character.tabs.overview'),
-  sectionIds: ROSTER_SECTION_IDS,
-  Component: OverviewTab,
-};
+function tabOf(
+  name: keyof typeof en.character.tabs,
+  sectionIds: readonly string[],
+  Component: CharacterTab['Component']
+): CharacterTab {
+  return { name, label: t(`character.tabs.${name}`), sectionIds, Component };
+}
 
-export const CHARACTER_TABS: readonly CharacterTab[] = [
+export const OVERVIEW_TAB = tabOf('overview', ROSTER_SECTION_IDS, OverviewTab);
+
+export const CHARACTER_TABS = [
   OVERVIEW_TAB,
-  { name: 'queue', label: t('character.tabs.queue'), sectionIds: ['queue'], Component: QueueTab },
-  {
-    name: 'skills',
-    label: t('character.tabs.skills'),
-    sectionIds: ['skills', 'queue'],
-    Component: SkillsTab,
-  },
+  tabOf('queue', ['queue'], QueueTab),
+  tabOf('skills', ['skills', 'queue'], SkillsTab),
+  tabOf('plans', TRAINEE_SECTION_IDS, PlansTab),
+  tabOf('wallet', WALLET_SECTION_IDS, WalletList),
+  tabOf('assets', ASSET_SECTION_IDS, AssetList),
+  tabOf('industry', INDUSTRY_SECTION_IDS, IndustryList),
+  tabOf('killmails', KILLMAIL_SECTION_IDS, KillmailList),
 ];
 
 export const tabNamed = (name = OVERVIEW_TAB.name) =>
