@@ -6,7 +6,9 @@ import { WEB_BUILD } from './expo';
 
 /** Serves the exported app on a free loopback port. */
 export function serveWebBuild(): Promise<Listener> {
-  if (!existsSync(WEB_BUILD)) throw new Error('There is no web build. Run `npm run build:web`.');
+  if (!existsSync(`${WEB_BUILD}/index.html`)) {
+    throw new Error('There is no web build. Run `npm run build:web`.');
+  }
 
   const app = new Hono()
     .use(serveStatic({ root: WEB_BUILD }))
