@@ -1,9 +1,11 @@
 import type { Core } from '@/bootstrap/core';
-import { CHARACTER_SCOPES, DIRECTOR_SCOPES } from '@/features/signIn/scopes';
+import type { SignInIntent } from '@/features/signIn/outcome';
+import { launch } from './launch';
+import { inventWealthHistory } from './wealthHistory';
 
 export interface TestPilot {
   id: number;
-  /** A director grants the corporation scopes too. */
+  /** Whether to register the pilot as its corporation's director too. */
   isDirector: boolean;
 }
 
@@ -22,15 +24,24 @@ export async function listTestPilots({ api, services }: Core): Promise<TestPilot
   return askSignInPage(url);
 }
 
-/** The app's own sign-in, with each pilot picked for it and no popup. */
-export async function signInPilots({ signIn }: Core, pilots: TestPilot[]) {
-  for (const { id, isDirector } of pilots) {
-    const outcome = await signIn.start({
-      scopes: isDirector ? DIRECTOR_SCOPES : CHARACTER_SCOPES,
-      open: async (url) =>
-        (await askSignInPage<{ callbackUrl: string }>(`${url}&pilot=${id}`)).callbackUrl,
-    });
-    if (outcome.kind === 'failed')
-      throw new Error(`Pilot ${id} was not signed in: ${outcome.fault}`);
+/** The app's own sign-in, with the pilot picked for it and no popup. */
+async function signInPilot({ signIn }: Core, id: number, intent: SignInIntent) {
+  const outcome = await signIn.start({
+    intent,
+    open: async (url) =>
+      (await askSignInPage<{ callbackUrl: string }>(`${url}&pilot=${id}`)).callbackUrl,
+  });
+  if (outcome.kind === 'failed')
+    throw new Error(`Pilot ${id} was not signed in: ${outcome.obstacle?.reason ?? outcome.fault}`);
+}
+
+export async function signInPilots(core: Core, pilots: TestPilot[]) {
+  for (const { id } of pilots) await signInPilot(core, id, { kind: 'add' });
+  for (const { id } of pilots.filter(({ isDirector }) => isDirector)) {
+    await signInPilot(core, id, { kind: 'registerDirector', characterId: id });
+  }
+  if (launch.wantsFleet) {
+    await core.sync.settled();
+    await inventWealthHistory(core);
   }
 }
