@@ -21,10 +21,13 @@ export function useOwnerWealth(id: number): OwnerWealth | undefined {
 }
 
 /** The line that leads up to these owners' `total`. Undefined until it has been read. */
-export function useWealthLine(total: number, ownerIds: OwnerIds, range: Range) {
+export function useWealthLine(total: number | undefined, ownerIds: OwnerIds, range: Range) {
   const today = gameDay(useNow(HOUR));
   const { data } = useRead(listSnapshots, { ownerIds, range, today });
-  return useMemo(() => data && wealthLine(data, total), [data, total]);
+  return useMemo(
+    () => (data && total !== undefined ? wealthLine(data, total) : undefined),
+    [data, total]
+  );
 }
 
 /** Whether the history reaches back beyond the shortest range. */

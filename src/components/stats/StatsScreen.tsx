@@ -2,6 +2,7 @@ import { joinFacts } from '@/features/format';
 import { WEALTH_SECTION_IDS } from '@/features/wealth/wealth';
 import { useOwners, useRoster } from '@/hooks/roster';
 import { t } from '@/i18n';
+import { AssetsTile } from '../assets/AssetsTile';
 import { OrdersTile } from '../orders/OrdersTile';
 import { NoCharacters, Screen } from '../shell';
 import { TrainingTile } from '../training/TrainingTile';
@@ -19,6 +20,7 @@ function Tiles() {
       <TileGrid>
         <TrainingTile />
         <OrdersTile />
+        <AssetsTile />
       </TileGrid>
       <AppText variant="caption" tone="muted" align="center">
         {joinFacts(

@@ -8,7 +8,7 @@ import { WealthChart } from './WealthChart';
 
 export function WealthTile() {
   const total = useTotalWealth();
-  const line = useWealthLine(total ?? 0, null, 'month');
+  const line = useWealthLine(total, null, 'month');
   const { isCompact } = useLayout();
   return (
     <Card onPress={() => router.push('/stats/wealth')} testID="wealth-tile">
