@@ -8,7 +8,7 @@ import { AppText, Card, HStack, Icon, useLayout } from '../ui';
 const VIEWS = [
   { name: 'wealth', icon: 'chart-line' },
   { name: 'wallet', icon: 'wallet' },
-  { name: 'assets', icon: 'cube-outline' },
+  { name: 'assets', icon: 'package-variant-closed' },
   { name: 'orders', icon: 'swap-vertical' },
   { name: 'contracts', icon: 'file-sign' },
   { name: 'industry', icon: 'factory' },
