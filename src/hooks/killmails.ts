@@ -39,7 +39,7 @@ export function useBackfill(ownerIds: OwnerIds) {
 
   const hasKillboardFailed = usesKillboard && progress.hasKillboardFailed;
   const canSearch = usesKillboard && canRefresh && !hasKillboardFailed;
-  const isBusy = (canRefresh && progress.waiting > 0) || (canSearch && progress.isSearching);
+  const isBusy = (canRefresh && progress.waiting > 0) || (canSearch && progress.charactersLeft > 0);
   return {
     ...progress,
     usesKillboard,

@@ -4,33 +4,39 @@ import { t } from '@/i18n';
 import { toastFailure } from '../shell';
 import { AppText, Button, Card, HStack, Meter, Notice } from '../ui';
 
+function Progress({ backfill }: { backfill: Backfill }) {
+  const { stored, waiting, characters, charactersLeft } = backfill;
+  const stage = waiting > 0 ? 'loading' : 'searching';
+  const [done, all] =
+    waiting > 0 ? [stored, stored + waiting] : [characters - charactersLeft, characters];
+  return (
+    <Card testID="killmail-progress">
+      <HStack justify="space-between" wraps>
+        <AppText variant="caption" tone="soft">
+          {t(`killmails.history.${stage}.label`)}
+        </AppText>
+        {all > 1 && (
+          <AppText variant="caption" tone="muted">
+            {t(`killmails.history.${stage}.progress`, {
+              done: formatCount(done),
+              all: formatCount(all),
+            })}
+          </AppText>
+        )}
+      </HStack>
+      <Meter value={done / all} />
+    </Card>
+  );
+}
+
 /** Above the rows: how far the history has come, or why it has stopped. */
 export function BackfillStatus({ backfill }: { backfill: Backfill }) {
-  const { stored, waiting, isBusy, hasKillboardFailed } = backfill;
-  const all = stored + waiting;
   return (
     <>
-      {hasKillboardFailed && (
+      {backfill.hasKillboardFailed && (
         <Notice tone="muted" message={t('killmails.history.failed')} testID="killboard-note" />
       )}
-      {isBusy && (
-        <Card testID="killmail-progress">
-          <HStack justify="space-between" wraps>
-            <AppText variant="caption" tone="soft">
-              {t(waiting > 0 ? 'killmails.history.loading' : 'killmails.history.searching')}
-            </AppText>
-            {waiting > 0 && (
-              <AppText variant="caption" tone="muted">
-                {t('killmails.history.progress', {
-                  done: formatCount(stored),
-                  all: formatCount(all),
-                })}
-              </AppText>
-            )}
-          </HStack>
-          {all > 0 && <Meter value={stored / all} />}
-        </Card>
-      )}
+      {backfill.isBusy && <Progress backfill={backfill} />}
     </>
   );
 }

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import { createContext, use, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { byMonth } from '@/features/killmails/wording';
 import { useBackfill, useKillmails, useKillmailTotals } from '@/hooks/killmails';
 import { useOwnerScope } from '@/hooks/ownerScope';
 import { t } from '@/i18n';
 import { OwnerChip, ReadState, toastFailure } from '../shell';
-import { EmptyState, GroupedList, Segmented, Skeleton } from '../ui';
+import { EmptyState, GroupedList, HStack, Segmented, Skeleton } from '../ui';
 import { BackfillFooter, BackfillStatus } from './Backfill';
 import { KillmailRow } from './KillmailRow';
 import { Scoreline } from './Scoreline';
@@ -48,13 +49,17 @@ export function KillmailList() {
       header={
         <>
           <Scoreline totals={totals} />
-          <Segmented
-            label={t('killmails.sides.label')}
-            options={SIDES.map((value) => ({ value, label: t(`killmails.sides.${value}`) }))}
-            value={side}
-            onChange={setSide}
-          />
-          <OwnerChip charactersOnly />
+          <HStack wraps>
+            <View style={styles.sides}>
+              <Segmented
+                label={t('killmails.sides.label')}
+                options={SIDES.map((value) => ({ value, label: t(`killmails.sides.${value}`) }))}
+                value={side}
+                onChange={setSide}
+              />
+            </View>
+            <OwnerChip charactersOnly />
+          </HStack>
           {backfill && <BackfillStatus backfill={backfill} />}
         </>
       }
@@ -88,3 +93,5 @@ export function KillmailList() {
     />
   );
 }
+
+const styles = StyleSheet.create({ sides: { flexGrow: 1, maxWidth: '100%' } });

@@ -25,6 +25,9 @@ export function KillmailRow({ killmail, showsOwners, ...row }: KillmailRowProps)
     return isLoss ? victimName : formatList(names, 1);
   }
   const who = people();
+  const tone = isLoss ? 'bad' : 'good';
+  // The month's label above gives the year.
+  const day = formatShortDate(time, time);
 
   return (
     <ListRow
@@ -34,18 +37,17 @@ export function KillmailRow({ killmail, showsOwners, ...row }: KillmailRowProps)
       title={typeLabel(killmail.shipName)}
       subtitle={
         <>
-          <Toned tone={isLoss ? 'bad' : 'good'}>
-            {t(isLoss ? 'killmails.loss' : 'killmails.kill')}
-          </Toned>
-          {' · '}
           <PlaceName place={killmail} />
           {who && ` · ${who}`}
         </>
       }
       value={valueLabel(killmail.value, Boolean(killmail.isEstimate))}
-      valueTone={isLoss ? 'bad' : 'isk'}
-      // The month's label above gives the year.
-      subValue={formatShortDate(time, time)}
+      valueTone={tone}
+      subValue={
+        <>
+          <Toned tone={tone}>{t(isLoss ? 'killmails.loss' : 'killmails.kill')}</Toned> · {day}
+        </>
+      }
     />
   );
 }

@@ -49,7 +49,8 @@ export function KillmailSummary({ report, lines }: { report: KillmailReport; lin
           </HStack>
           <Figure
             label={t(report.isEstimate ? 'killmails.value.estimate' : 'killmails.value.killboard')}
-            value={value === null ? t('common.noValue') : formatCount(value)}
+            value={value === null ? t('killmails.value.unknown') : formatCount(value)}
+            tone={value === null ? 'muted' : 'isk'}
             unit={value === null ? undefined : t('common.unit.isk')}
             testID="killmail-value"
           />

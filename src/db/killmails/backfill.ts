@@ -50,12 +50,13 @@ export async function readBackfillProgress(db: Db, ownerIds: OwnerIds) {
       sql<number>`count(*) filter (where state = 'refused')`.as('refused'),
     ])
     .executeTakeFirstOrThrow();
-  const isSearching = cursors.some(isBackfilling);
+  const charactersLeft = cursors.filter(isBackfilling).length;
   return {
     ...counts,
-    isSearching,
+    characters: cursors.length,
+    charactersLeft,
     hasOlder: cursors.some(hasOlder),
     hasKillboardFailed:
-      cursors.some(({ failedAt }) => failedAt !== null) || (isSearching && problem !== null),
+      cursors.some(({ failedAt }) => failedAt !== null) || (charactersLeft > 0 && problem !== null),
   };
 }

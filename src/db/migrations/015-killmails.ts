@@ -45,6 +45,7 @@ export const killmails = statements(
     newestId integer,
     gapPage integer,
     gapEndId integer,
+    oldestId integer,
     pagesRead integer not null,
     pagesWanted integer not null,
     isAtEnd integer not null,

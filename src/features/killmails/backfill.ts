@@ -17,6 +17,7 @@ export interface Cursor {
   /** After more than a page of news: the page to read next, and the known id that ends the gap. */
   gapPage: number | null;
   gapEndId: number | null;
+  oldestId: number | null;
   pagesRead: number;
   pagesWanted: number;
   isAtEnd: 0 | 1;
@@ -29,6 +30,7 @@ export const freshCursor = (characterId: number): Cursor => ({
   newestId: null,
   gapPage: null,
   gapEndId: null,
+  oldestId: null,
   pagesRead: 0,
   pagesWanted: PAGES_UNASKED,
   isAtEnd: 0,
@@ -66,21 +68,22 @@ export function nextPage(cursors: readonly Cursor[], now: number) {
  * New killmails push old ones on to later pages, so reading on by page number can repeat rows but
  * never skips one. A short page need not be the last; only an empty one is.
  */
+function afterOlderPage(cursor: Cursor, page: number, ids: number[]): Cursor {
+  if (ids.length === 0) return { ...cursor, pagesRead: page, isAtEnd: 1 };
+  const oldestId = Math.min(cursor.oldestId ?? Infinity, ...ids);
+  const isAllRepeats = oldestId === cursor.oldestId;
+  const pagesWanted = cursor.pagesWanted + (isAllRepeats ? 1 : 0);
+  return { ...cursor, oldestId, pagesRead: page, pagesWanted, isAtEnd: 0 };
+}
+
 export function afterPage(before: Cursor, page: number, ids: number[], now: number): Cursor {
   const cursor: Cursor = { ...before, gapPage: null, gapEndId: null, failedAt: null };
   if (page === 1) cursor.checkedAt = now;
   if (page === 1 && ids.length > 0) cursor.newestId = Math.max(...ids);
 
   const knownId = page === 1 ? before.newestId : before.gapEndId;
-  if (knownId === null) return { ...cursor, pagesRead: page, isAtEnd: ids.length > 0 ? 0 : 1 };
+  if (knownId === null) return afterOlderPage(cursor, page, ids);
 
-  const isAllNews = ids.length > 0 && Math.min(...ids) > knownId;
-  if (!isAllNews || page === LAST_PAGE) return cursor;
-  return {
-    ...cursor,
-    gapPage: page + 1,
-    gapEndId: knownId,
-    pagesRead: before.pagesRead + 1,
-    pagesWanted: before.pagesWanted + 1,
-  };
+  const leavesGap = ids.length > 0 && Math.min(...ids) > knownId && page < LAST_PAGE;
+  return leavesGap ? { ...cursor, gapPage: page + 1, gapEndId: knownId } : cursor;
 }

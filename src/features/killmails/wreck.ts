@@ -46,7 +46,7 @@ export function slotsOf(wreck: Wreck, rack: Bay) {
 }
 
 /** Like stacks become one line for each fate, the most valuable first. */
-function linesOf({ types }: Wreck, items: readonly LostItem[], isInside = false): WreckLine[] {
+function linesOf({ types }: Wreck, items: readonly LostItem[], isInside: boolean): WreckLine[] {
   const lines = new Map<string, WreckLine>();
   for (const item of items) {
     const { typeId, isCopy } = item;
@@ -62,25 +62,25 @@ function linesOf({ types }: Wreck, items: readonly LostItem[], isInside = false)
   return sortBy([...lines.values()], [({ value }) => -(value ?? 0)]);
 }
 
-const rackLines = (wreck: Wreck, rack: Bay) =>
-  slotsOf(wreck, rack).flatMap(({ fitted, charges }) => [
-    ...linesOf(wreck, fitted ? [fitted] : []),
-    ...linesOf(wreck, charges, fitted !== undefined),
-  ]);
-
-function holdLines(wreck: Wreck, hold: Bay) {
-  const [containers, loose] = partition(itemsIn(wreck, hold), (item) => !!item.contents?.length);
+function packedLines(wreck: Wreck, items: readonly LostItem[], isInside = false) {
+  const [containers, loose] = partition(items, (item) => !!item.contents?.length);
   const packed = containers.flatMap((container) => [
-    ...linesOf(wreck, [container]),
+    ...linesOf(wreck, [container], isInside),
     ...linesOf(wreck, container.contents ?? [], true),
   ]);
-  return [...linesOf(wreck, loose), ...packed];
+  return [...linesOf(wreck, loose, isInside), ...packed];
 }
+
+const rackLines = (wreck: Wreck, rack: Bay) =>
+  slotsOf(wreck, rack).flatMap(({ fitted, charges }) => [
+    ...packedLines(wreck, fitted ? [fitted] : []),
+    ...packedLines(wreck, charges, fitted !== undefined),
+  ]);
 
 export function baysOf(wreck: Wreck) {
   return BAYS.map((bay) => ({
     bay,
-    lines: RACKS.includes(bay) ? rackLines(wreck, bay) : holdLines(wreck, bay),
+    lines: RACKS.includes(bay) ? rackLines(wreck, bay) : packedLines(wreck, itemsIn(wreck, bay)),
   })).filter(({ lines }) => lines.length > 0);
 }
 

@@ -16,9 +16,8 @@ export const killmails = {
     message: 'Ships that your characters destroy or lose appear here a few minutes later.',
   },
   history: {
-    searching: 'Looking for older killmails',
-    loading: 'Loading killmails',
-    progress: '%{done} of %{all}',
+    searching: { label: 'Looking for older killmails', progress: '%{done} of %{all} searched' },
+    loading: { label: 'Loading killmails', progress: '%{done} of %{all}' },
     failed:
       'zKillboard is not answering, so older killmails may be missing. Muster will try again.',
     older: 'Load older killmails',
@@ -36,6 +35,7 @@ export const killmails = {
   value: {
     killboard: 'Value on zKillboard',
     estimate: 'Estimated value',
+    unknown: 'No price',
     hull: 'Hull',
     note: 'The hull and items are valued at today’s prices.',
   },
