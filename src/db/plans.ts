@@ -4,17 +4,15 @@ import type { Steps } from '@/features/skills/steps';
 import { replaceRows } from './bulk';
 import type { Db } from './tables';
 
-/** Newest first. */
-export async function readPlans(db: Db): Promise<Plan[]> {
-  const plans = await db
-    .selectFrom('plans')
-    .selectAll()
-    .orderBy('createdAt', 'desc')
-    .orderBy('name')
-    .execute();
+/** Newest first, or only the one named. */
+export async function readPlans(db: Db, planId?: string): Promise<Plan[]> {
+  const every = db.selectFrom('plans');
+  const chosen = planId === undefined ? every : every.where('id', '=', planId);
+  const plans = await chosen.selectAll().orderBy('createdAt', 'desc').orderBy('name').execute();
   const entries = await db
     .selectFrom('planEntries')
     .selectAll()
+    .where('planId', 'in', chosen.select('id'))
     .orderBy('planId')
     .orderBy('position')
     .execute();

@@ -12,9 +12,9 @@ import { useSkillCatalogue } from './skills';
 import { useRead, type Read } from './useRead';
 import { useAction, useWrite } from './useWrite';
 
-/** Every plan, with any prerequisite that the game has added since it was saved. */
-export function usePlans(): Read<Plan[]> {
-  const stored = useRead(readPlans);
+/** Every plan or only one, with any prerequisite that the game has added since it was saved. */
+export function usePlans(planId?: string): Read<Plan[]> {
+  const stored = useRead(readPlans, planId);
   const catalogueRead = useSkillCatalogue();
   const catalogue = catalogueRead.data;
   const plans = useMemo(
@@ -24,6 +24,13 @@ export function usePlans(): Read<Plan[]> {
     [catalogue, stored.data]
   );
   return derivedRead(plans, stored, catalogueRead);
+}
+
+/** Null if there is none. It has its own read, since the list lags behind a plan just made. */
+export function usePlan(planId: string): Read<Plan | null> {
+  const read = usePlans(planId);
+  const isAbsent = read.data?.length === 0 && !read.isOutdated;
+  return derivedRead(isAbsent ? null : read.data?.[0], read);
 }
 
 /** Whom a plan is timed for: the viewer, or else its own character, or else the active one. */

@@ -8,19 +8,22 @@ import { derivedRead } from './derivedRead';
 import { useSkillCatalogue, useTrainee } from './skills';
 import { useRead, type Read } from './useRead';
 
-function useHulls(): Read<Hull[]> {
+function useHulls(onlyId?: number): Read<Hull[]> {
   const types = useRead(readHullTypes);
   const catalogue = useSkillCatalogue();
-  const hulls = useMemo(
-    () => types.data && catalogue.data && hullsOf(types.data, catalogue.data),
-    [catalogue.data, types.data]
-  );
+  const hulls = useMemo(() => {
+    const wanted = types.data?.filter(({ id }) => id === (onlyId ?? id));
+    return wanted && catalogue.data && hullsOf(wanted, catalogue.data);
+  }, [catalogue.data, onlyId, types.data]);
   return derivedRead(hulls, types, catalogue);
 }
 
-/** Every hull, with how far this character is from flying it and how many they own. */
-export function useBrowsedHulls(characterId: number | undefined): Read<BrowsedHull[]> {
-  const hulls = useHulls();
+/** Every hull or only one, with how far this character is from flying it and how many they own. */
+export function useBrowsedHulls(
+  characterId: number | undefined,
+  onlyId?: number
+): Read<BrowsedHull[]> {
+  const hulls = useHulls(onlyId);
   const catalogue = useSkillCatalogue().data;
   const trainee = useTrainee(characterId);
   const owned = useRead(readOwnedHulls, characterId ?? NOBODY);

@@ -31,13 +31,14 @@ export function useTrainees(
   const sheets = useRead(readSkillSheets, characterIds, skillIds);
   const catalogue = catalogueRead.data;
   const trainees = useMemo(() => {
-    if (!sheets.data || !catalogue) return undefined;
+    // An earlier answer of nobody would pass for skills that have not synced.
+    if (!sheets.data || !catalogue || (sheets.isOutdated && !sheets.data.length)) return undefined;
     const sheetsById = keyBy(sheets.data, ({ characterId }) => characterId);
     return roster.flatMap(({ id, queue }) => {
       const sheet = sheetsById[id];
       return sheet ? [traineeOf(sheet, queue, catalogue, now)] : [];
     });
-  }, [catalogue, now, roster, sheets.data]);
+  }, [catalogue, now, roster, sheets.data, sheets.isOutdated]);
   return derivedRead(trainees, sheets, catalogueRead);
 }
 

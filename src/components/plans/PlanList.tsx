@@ -38,7 +38,7 @@ export function PlanList({ viewer, selectedId, onOpen }: PlanListProps) {
   const createPlan = useCreatePlan();
   const [nameDialog, askName] = useDisclosure();
   const newPlan = { icon: 'plus', label: t('plans.create'), onPress: askName } as const;
-  const isLoaded = read.data && trainees.data && !(trainees.isOutdated && !trainees.data.length);
+  const isLoaded = read.data && trainees.data;
 
   async function create(name: string) {
     const characterId = characterOf({ characterId: null })?.id ?? null;

@@ -1,30 +1,37 @@
 import { useMemo } from 'react';
-import type { Plan } from '@/features/plans/plan';
 import type { RosterCharacter } from '@/features/roster/character';
-import type { SkillCatalogue } from '@/features/skills/catalogue';
-import { usePlanCharacter } from '@/hooks/plans';
-import { useTrainee } from '@/hooks/skills';
+import { usePlan, usePlanCharacter } from '@/hooks/plans';
+import { useSkillCatalogue, useTrainee } from '@/hooks/skills';
+import { t } from '@/i18n';
 import { Portrait } from '../game';
-import { Screen } from '../shell';
-import { PendingRead } from '../shell/PendingRead';
+import { NotFoundScreen, Screen } from '../shell';
+import { PendingScreen } from '../shell/PendingRead';
 import { TRAINEE_SECTION_IDS } from '../skills/sections';
-import { ScrollPage } from '../ui';
 import { PlanEditor } from './PlanEditor';
 import { PlanMenu } from './PlanMenu';
 
 interface PlanScreenProps {
-  plan: Plan;
-  catalogue: SkillCatalogue;
+  planId: string;
   viewer: RosterCharacter | undefined;
   onDeleted(): void;
 }
 
-export function PlanScreen({ plan, catalogue, viewer, onDeleted }: PlanScreenProps) {
-  const character = usePlanCharacter(viewer)(plan);
+export function PlanScreen({ planId, viewer, onDeleted }: PlanScreenProps) {
+  const read = usePlan(planId);
+  const plan = read.data;
+  const catalogue = useSkillCatalogue().data;
+  const characterOf = usePlanCharacter(viewer);
+  const character = plan ? characterOf(plan) : undefined;
   const trainee = useTrainee(character?.id);
   const ownerIds = useMemo(() => (character ? [character.id] : []), [character]);
+
+  if (plan === null) return <NotFoundScreen parent="/plans" />;
+  if (!plan || !catalogue || trainee.data === undefined) {
+    return <PendingScreen title={t('plans.one')} parent="/plans" reads={[read, trainee]} />;
+  }
   return (
     <Screen
+      key={plan.id}
       title={plan.name}
       parent="/plans"
       leading={character && <Portrait id={character.id} />}
@@ -32,18 +39,7 @@ export function PlanScreen({ plan, catalogue, viewer, onDeleted }: PlanScreenPro
       sectionIds={TRAINEE_SECTION_IDS}
       ownerIds={ownerIds}
       testID="plan-screen">
-      {trainee.data === undefined ? (
-        <ScrollPage>
-          <PendingRead reads={[trainee]} />
-        </ScrollPage>
-      ) : (
-        <PlanEditor
-          plan={plan}
-          catalogue={catalogue}
-          character={character}
-          trainee={trainee.data}
-        />
-      )}
+      <PlanEditor plan={plan} catalogue={catalogue} character={character} trainee={trainee.data} />
     </Screen>
   );
 }

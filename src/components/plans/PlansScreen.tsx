@@ -1,10 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { usePlans } from '@/hooks/plans';
 import { useRoster } from '@/hooks/roster';
-import { useSkillCatalogue } from '@/hooks/skills';
 import { t } from '@/i18n';
-import { NotFoundScreen, Screen, Split, useDetailParam } from '../shell';
-import { PendingScreen } from '../shell/PendingRead';
+import { Screen, Split, useDetailParam } from '../shell';
 import { TRAINEE_SECTION_IDS } from '../skills/sections';
 import { useLayout } from '../ui';
 import { PlanList } from './PlanList';
@@ -17,7 +15,6 @@ export function PlansScreen({ alone }: { alone: 'list' | 'detail' }) {
   const params = useLocalSearchParams<{ viewer?: string }>();
   const viewer = useRoster().find(({ id }) => String(id) === params.viewer);
   const plans = usePlans();
-  const catalogue = useSkillCatalogue().data;
   const shownId = chosenId ?? plans.data?.[0]?.id;
 
   function leaveDeletedPlan() {
@@ -28,27 +25,12 @@ export function PlansScreen({ alone }: { alone: 'list' | 'detail' }) {
     else router.replace('/plans');
   }
 
-  function detail() {
-    if (!plans.data || !catalogue) {
-      return <PendingScreen title={t('plans.one')} parent="/plans" reads={[plans]} />;
-    }
-    const plan = plans.data.find(({ id }) => id === shownId);
-    if (!plan) return <NotFoundScreen parent="/plans" />;
-    return (
-      <PlanScreen
-        key={plan.id}
-        plan={plan}
-        catalogue={catalogue}
-        viewer={viewer}
-        onDeleted={leaveDeletedPlan}
-      />
-    );
-  }
-
   return (
     <Split
       alone={alone}
-      detail={shownId && detail()}
+      detail={
+        shownId && <PlanScreen planId={shownId} viewer={viewer} onDeleted={leaveDeletedPlan} />
+      }
       list={
         <Screen
           title={t('plans.title')}

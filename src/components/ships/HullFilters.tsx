@@ -79,7 +79,7 @@ function MoreFiltersChip({ view, onChange, hasCharacter }: HullFiltersProps) {
           )}
         </RowGroup>
         <SectionLabel label={t('ships.filters.race')} />
-        <HStack wraps>
+        <HStack wraps gap="xs">
           {RACES.map((race) => (
             <FilterChip
               key={race}

@@ -7,7 +7,8 @@ import {
   type BrowsedHull,
   type HullView,
 } from '@/features/ships/browse';
-import { useActiveCharacter } from '@/hooks/roster';
+import { useActiveCharacter, useRoster } from '@/hooks/roster';
+import { useTrainee } from '@/hooks/skills';
 import { t } from '@/i18n';
 import { AppText, Button, EmptyState, GroupedList, SearchField, Segmented } from '../ui';
 import { HullFilters } from './HullFilters';
@@ -28,6 +29,9 @@ function verdictOn(hulls: readonly BrowsedHull[], name: string | undefined) {
 
 export function HullList({ hulls, selectedId, onOpen }: HullListProps) {
   const [active] = useActiveCharacter();
+  // Just after a switch, the rows are still those of the character before.
+  const judgedId = useTrainee(active?.id).data?.characterId;
+  const judged = useRoster().find(({ id }) => id === judgedId) ?? active;
   const [view, setView] = useState(EVERY_HULL);
   const change = (part: Partial<HullView>) => setView({ ...view, ...part });
   const hasCharacter = !!hulls[0]?.readiness;
@@ -60,7 +64,7 @@ export function HullList({ hulls, selectedId, onOpen }: HullListProps) {
           )}
           <HullFilters hulls={hulls} view={view} onChange={change} hasCharacter={hasCharacter} />
           <AppText variant="detail" tone="soft" testID="hull-verdict">
-            {verdictOn(hulls, active?.name)}
+            {verdictOn(hulls, judged?.name)}
           </AppText>
         </>
       }

@@ -18,7 +18,8 @@ export function ShipsScreen({ alone }: { alone: 'list' | 'detail' }) {
   const [active] = useActiveCharacter();
   const [chosenId, open] = useDetailParam('typeId', (id) => `/ships/${id}`);
   const catalogue = useSkillCatalogue().data;
-  const read = useBrowsedHulls(active?.id);
+  const hasList = isSplit || alone === 'list';
+  const read = useBrowsedHulls(active?.id, hasList ? undefined : Number(chosenId));
   const hulls = read.data;
   const shown = useMemo(() => {
     if (chosenId) return hulls?.find(({ hull }) => String(hull.id) === chosenId);

@@ -9,7 +9,7 @@ import { useRanking } from '@/hooks/skills';
 import { t } from '@/i18n';
 import { Portrait } from '../game';
 import { PendingRead } from '../shell/PendingRead';
-import { GroupedList, ListRow, Notice } from '../ui';
+import { GroupedList, ListRow, Notice, useLayout } from '../ui';
 import { ReadyPill } from './ReadyPill';
 
 interface RosterRankingProps {
@@ -29,6 +29,7 @@ export function RosterRanking(props: RosterRankingProps) {
   const { steps, catalogue, label, readyLabel, chosenId, onChoose, header } = props;
   const roster = useRoster();
   const owners = useOwners();
+  const { isCompact } = useLayout();
   const ranking = useRanking(steps, catalogue);
   const rows = ranking.data ?? [];
   const ready = rows.filter(({ isReady }) => isReady).length;
@@ -50,7 +51,7 @@ export function RosterRanking(props: RosterRankingProps) {
         <ListRow {...row} trailing={<ReadyPill label={readyLabel} needsOmega={needsOmega} />} />
       );
     }
-    const levels = levelNamesOf(finalLevels(missing).reverse(), catalogue);
+    const levels = levelNamesOf(finalLevels(missing).reverse(), catalogue, isCompact ? 1 : 2);
     return (
       <ListRow
         {...row}
