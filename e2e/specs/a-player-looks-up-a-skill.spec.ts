@@ -14,7 +14,7 @@ test('a player looks up a skill', async ({ page, muster }) => {
 
   await skills.search('frigate mining');
   // 2,829 less 500 points, at 30 a minute.
-  await expect(skills.skill('Mining Frigate')).toContainText('1h 17m to II');
+  await expect(skills.skill('Mining Frigate')).toContainText('Next: 1h 17m');
   await skills.skill('Mining Frigate').click();
 
   await expect(skill.prerequisites).toContainText(['Spaceship Command']);

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { formatLevel, joinFacts } from '@/features/format';
 import type { Plan } from '@/features/plans/plan';
@@ -26,10 +27,11 @@ export function AddSkillButton({ plan, catalogue, trainee }: AddSkillButtonProps
   const [levelSheet, askLevel] = useDisclosure();
   const [skill, setSkill] = useState<Skill>();
   const addToPlan = useAddToPlan(catalogue);
-  const options = useMemo(
-    () => Array.from(catalogue.values(), (each) => optionOf(each, trainee)),
-    [catalogue, trainee]
-  );
+  const options = useMemo(() => {
+    // A search for "Gunnery" finds that whole group too, so the skill of that name goes first.
+    const skills = sortBy([...catalogue.values()], [({ name, groupName }) => name !== groupName]);
+    return skills.map((each) => optionOf(each, trainee));
+  }, [catalogue, trainee]);
 
   function chooseSkill(skillId: number) {
     setSkill(catalogue.get(skillId));

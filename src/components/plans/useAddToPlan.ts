@@ -1,4 +1,5 @@
-import { addLevels } from '@/features/plans/editing';
+import { partition } from 'es-toolkit';
+import { holdsStep } from '@/features/plans/editing';
 import type { Plan } from '@/features/plans/plan';
 import { levelNamesOf, type SkillCatalogue, type SkillLevel } from '@/features/skills/catalogue';
 import { useStepEdits } from '@/hooks/plans';
@@ -10,15 +11,13 @@ import { showToast } from '../ui';
 export function useAddToPlan(catalogue: SkillCatalogue) {
   const { add } = useStepEdits(catalogue);
   return ({ id, name, steps }: Plan, wanted: readonly SkillLevel[]) => {
-    const count = addLevels(steps, wanted, catalogue).length - steps.length;
-    if (count === 0) {
-      const levels = levelNamesOf(wanted, catalogue);
-      showToast(
-        t('plans.add.duplicate', { levels, plan: name, count: wanted.length }),
-        'attention'
-      );
-      return;
-    }
-    add(id, wanted).then(() => showToast(t('plans.add.done', { plan: name, count })), toastFailure);
+    const [planned, added] = partition(wanted, (level) => holdsStep(steps, level));
+    const wordsFor = (levels: SkillLevel[]) => ({
+      levels: levelNamesOf(levels, catalogue),
+      count: levels.length,
+      plan: name,
+    });
+    if (added.length === 0) showToast(t('plans.add.duplicate', wordsFor(planned)), 'attention');
+    else add(id, added).then(() => showToast(t('plans.add.done', wordsFor(added))), toastFailure);
   };
 }

@@ -26,7 +26,7 @@ export function SkillProgressRow({ skillId, trainee, catalogue, ...row }: SkillP
           <HeldPips skillId={skillId} trainee={trainee} />
           {next && (
             <AppText variant="caption" tone="soft">
-              {t('skills.toLevel', { effort: formatEffort(next), level: formatLevel(next.level) })}
+              {t('skills.toNext', { effort: formatEffort(next) })}
             </AppText>
           )}
         </VStack>

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { formatCount, formatLevel } from '@/features/format';
 import type { BrowsedHull } from '@/features/ships/browse';
 import { levelNeededBy } from '@/features/ships/hull';
+import { nextLevelOf } from '@/features/skills/browse';
 import type { SkillCatalogue } from '@/features/skills/catalogue';
 import { skillIdsOf, stepsFor } from '@/features/skills/steps';
 import { trainedLevelOf, type RosterTrainee } from '@/features/skills/trainee';
@@ -26,8 +27,15 @@ interface SkillUsesProps {
 
 type Row = RosterTrainee | BrowsedHull;
 
-function rosterSections(trainees: RosterTrainee[], skillId: number): ListSection<Row>[] {
-  const rows = sortBy(trainees, [(trainee) => -trainedLevelOf(trainee, skillId)]);
+function rosterSections(
+  trainees: RosterTrainee[],
+  skillId: number,
+  catalogue: SkillCatalogue
+): ListSection<Row>[] {
+  const rows = sortBy(trainees, [
+    (trainee) => -trainedLevelOf(trainee, skillId),
+    (trainee) => nextLevelOf(skillId, trainee, catalogue)?.time,
+  ]);
   return [{ key: 'roster', label: t('skills.detail.rosterLevels'), rows }];
 }
 
@@ -52,7 +60,9 @@ export function SkillUses({ skillId, catalogue, header }: SkillUsesProps) {
   const trainees = traineesRead.data ?? [];
   const hulls = hullsRead.data?.filter(({ hull }) => levelNeededBy(hull, skillId) > 0) ?? [];
   const showsHulls = view === 'hulls' || trainees.length === 0;
-  const sections = showsHulls ? hullSections(hulls, skillId) : rosterSections(trainees, skillId);
+  const sections = showsHulls
+    ? hullSections(hulls, skillId)
+    : rosterSections(trainees, skillId, catalogue);
 
   function renderRow(row: Row) {
     if ('hull' in row) {

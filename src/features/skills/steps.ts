@@ -46,19 +46,19 @@ export interface Requirement extends SkillLevel {
   depth: number;
 }
 
-/** Requirements with their prerequisites under them, less those that a line above covers. */
+/** Requirements with their prerequisites under them, each where it is needed the highest. */
 export function requirementTree(
   direct: readonly SkillLevel[],
   catalogue: SkillCatalogue
 ): Requirement[] {
-  const shown = new Map<number, number>();
+  const unlisted = new Set(finalLevels(stepsFor(direct, catalogue)).map(stepKey));
+  for (const required of direct) unlisted.delete(stepKey(required));
 
-  function branch({ skillId, level }: SkillLevel, depth: number): Requirement[] {
-    const shownLevel = shown.get(skillId) ?? 0;
-    if (depth > 0 && shownLevel >= level) return [];
-    shown.set(skillId, Math.max(shownLevel, level));
-    const below = shownLevel > 0 ? [] : (catalogue.get(skillId)?.requires ?? []);
-    return [{ skillId, level, depth }, ...below.flatMap((each) => branch(each, depth + 1))];
+  function branch(required: SkillLevel, depth: number): Requirement[] {
+    const below = (catalogue.get(required.skillId)?.requires ?? []).flatMap((each) =>
+      unlisted.delete(stepKey(each)) ? branch(each, depth + 1) : []
+    );
+    return [{ ...required, depth }, ...below];
   }
 
   return direct.flatMap((each) => branch(each, 0));

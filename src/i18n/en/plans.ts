@@ -52,7 +52,7 @@ export const plans = {
     chooseLevel: 'To which level?',
     trainedTo: 'Trained to %{level}',
     adds: { one: '1 more level to train', other: '%{count} more levels to train' },
-    done: { one: 'Added 1 level to %{plan}', other: 'Added %{count} levels to %{plan}' },
+    done: 'Added %{levels} to %{plan}',
     duplicate: {
       one: '%{levels} is already in %{plan}.',
       other: '%{levels} are already in %{plan}.',
@@ -70,7 +70,7 @@ export const plans = {
   },
   reorder: {
     action: 'Reorder',
-    hint: 'Drag a handle, or use the arrows. Prerequisites always stay ahead.',
+    hint: 'Drag, or use the arrows. Prerequisites stay ahead.',
     page: '%{first}–%{last} of %{total}',
     earlier: 'Earlier levels',
     later: 'Later levels',

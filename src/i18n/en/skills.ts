@@ -8,7 +8,7 @@ export const skills = {
   rank: 'Rank %{rank}',
   level: 'Level %{level}',
   untrained: 'Untrained',
-  toLevel: '%{effort} to %{level}',
+  toNext: 'Next: %{effort}',
   plansHint: 'Line up skills and see how long they take',
   mark: { training: 'Training', queued: 'Queued' },
   attribute: {
