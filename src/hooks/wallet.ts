@@ -1,4 +1,5 @@
-import { sumBy } from 'es-toolkit';
+import { isEqual, sumBy } from 'es-toolkit';
+import { useState } from 'react';
 import { listBalances } from '@/db/wallet/balances';
 import {
   listJournal,
@@ -8,6 +9,7 @@ import {
   totalJournal,
   type JournalFilter,
 } from '@/db/wallet/journal';
+import type { LedgerTotals } from '@/db/wallet/scope';
 import {
   listTransactions,
   totalTransactions,
@@ -16,6 +18,7 @@ import {
 import { gameDayStart } from '@/features/gameDayStart';
 import type { OwnerIds } from '@/features/owners';
 import { MINUTE } from '@/features/time';
+import type { Reader } from './liveReads';
 import { useNow } from './useNow';
 import { useGrowingRead, useRead } from './useRead';
 
@@ -32,13 +35,26 @@ export const useNetToday = () => useRead(readNetOfDay, useTodayStart()).data;
 
 export const useJournalKinds = (ownerIds: OwnerIds) => useRead(listJournalKinds, ownerIds).data;
 
-export function useJournal(filter: JournalFilter) {
-  return { ...useGrowingRead(listJournal, filter), totals: useRead(totalJournal, filter).data };
+/**
+ * A search may have to read a whole ledger. So that fast typing cannot queue up such reads, the
+ * next starts only when the last has answered, and the totals wait until the rows have caught up.
+ */
+function useLedger<Filter, Row>(
+  list: Reader<[Filter, number], Row[]>,
+  total: Reader<[Filter], LedgerTotals>,
+  filter: Filter
+) {
+  const [asked, setAsked] = useState({ rows: filter, totals: filter });
+  const rows = useGrowingRead(list, asked.rows);
+  const totals = useRead(total, asked.totals).data;
+  if (!rows.isOutdated) {
+    if (!isEqual(asked.rows, filter)) setAsked({ ...asked, rows: filter });
+    else if (!isEqual(asked.totals, filter)) setAsked({ ...asked, totals: filter });
+  }
+  return { ...rows, totals };
 }
 
-export function useTransactions(filter: TransactionFilter) {
-  return {
-    ...useGrowingRead(listTransactions, filter),
-    totals: useRead(totalTransactions, filter).data,
-  };
-}
+export const useJournal = (filter: JournalFilter) => useLedger(listJournal, totalJournal, filter);
+
+export const useTransactions = (filter: TransactionFilter) =>
+  useLedger(listTransactions, totalTransactions, filter);

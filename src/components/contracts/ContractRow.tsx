@@ -3,8 +3,8 @@ import { PlaceName, Portrait } from '@/components/game';
 import { AppText, HStack, Icon, ListRow } from '@/components/ui';
 import type { ListedContract } from '@/db/contracts';
 import { headlineOf, routeOf } from '@/features/contracts/terms';
-import { contractTitle } from '@/features/contracts/wording';
-import { formatCompact } from '@/features/format';
+import { contractKindLabel, contractTitle } from '@/features/contracts/wording';
+import { formatCompact, joinFacts } from '@/features/format';
 import { partyLabel, type NamedPlace } from '@/features/names';
 import { useOwnerLabel } from '@/hooks/useOwnerLabel';
 import { t } from '@/i18n';
@@ -36,6 +36,7 @@ function Stop({ place }: { place: NamedPlace }) {
 
 export function ContractRow({ contract, now, ...row }: ContractRowProps) {
   const owner = useOwnerLabel(contract.ownerId);
+  const parties = partiesOf(contract);
   const { term, value } = headlineOf(contract);
   const { start, end } = routeOf(contract);
   return (
@@ -43,7 +44,7 @@ export function ContractRow({ contract, now, ...row }: ContractRowProps) {
       {...row}
       leading={<Portrait id={contract.ownerId} />}
       title={contractTitle(contract)}
-      subtitle={partiesOf(contract)}
+      subtitle={parties}
       subtitleTone="soft"
       value={formatCompact(value)}
       valueTone={value > 0 ? 'isk' : 'muted'}
@@ -62,7 +63,10 @@ export function ContractRow({ contract, now, ...row }: ContractRowProps) {
           <HStack wraps justify="space-between">
             <ContractStatus contract={contract} now={now} />
             <AppText variant="caption" tone="soft">
-              {owner}
+              {joinFacts(
+                contract.title && contractKindLabel(contract.kind),
+                owner && !parties.includes(owner) && owner
+              )}
             </AppText>
           </HStack>
         </>

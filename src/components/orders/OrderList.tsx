@@ -1,14 +1,8 @@
 import { useState } from 'react';
 import { OwnerChip, ReadState } from '@/components/shell';
-import {
-  ChipRow,
-  EmptyState,
-  GroupedList,
-  NoMatches,
-  SearchField,
-  Segmented,
-} from '@/components/ui';
+import { ChipRow, EmptyState, GroupedList, NoMatches, Segmented } from '@/components/ui';
 import { ChipChoice } from '@/components/ui/ChipChoice';
+import { FilterBar } from '@/components/ui/FilterBar';
 import type { ListedOrder, OrderFilter } from '@/db/orders';
 import { formatCount } from '@/features/format';
 import type { OrderSlots } from '@/features/orders/slots';
@@ -55,19 +49,20 @@ export function OrderList() {
             value={view}
             onChange={setView}
           />
-          {showsOrders && (
-            <SearchField value={search} onChangeText={setSearch} placeholder={t('orders.search')} />
-          )}
-          <ChipRow>
-            <OwnerChip />
-            {showsOrders && (
+          {showsOrders ? (
+            <FilterBar value={search} onChangeText={setSearch} placeholder={t('orders.search')}>
+              <OwnerChip />
               <ChipChoice
                 options={SIDES.map((value) => ({ value, label: t(`orders.sides.${value}`) }))}
                 value={side}
                 onChange={setSide}
               />
-            )}
-          </ChipRow>
+            </FilterBar>
+          ) : (
+            <ChipRow>
+              <OwnerChip />
+            </ChipRow>
+          )}
         </>
       }
       sections={[{ key: view, ...section }]}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { ChipRow, GroupedList, SearchField } from '@/components/ui';
+import { GroupedList } from '@/components/ui';
 import { ChipChoice } from '@/components/ui/ChipChoice';
+import { FilterBar } from '@/components/ui/FilterBar';
 import type { Flow } from '@/features/wallet/journal';
 import { useNow } from '@/hooks/useNow';
 import { useJournal } from '@/hooks/wallet';
@@ -26,12 +27,10 @@ export function JournalView({ header, chips, scope, onSearch }: LedgerViewProps)
       header={
         <>
           {header}
-          <SearchField
+          <FilterBar
             value={scope.search}
             onChangeText={onSearch}
-            placeholder={t('wallet.searchJournal')}
-          />
-          <ChipRow>
+            placeholder={t('wallet.searchJournal')}>
             {chips}
             <KindChip kinds={kinds} onChange={setKinds} />
             <ChipChoice
@@ -39,7 +38,7 @@ export function JournalView({ header, chips, scope, onSearch }: LedgerViewProps)
               value={flow}
               onChange={setFlow}
             />
-          </ChipRow>
+          </FilterBar>
           <LedgerTotalsLine totals={journal.totals} counting="entries" />
         </>
       }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { ChipRow, GroupedList, SearchField } from '@/components/ui';
+import { GroupedList } from '@/components/ui';
 import { ChipChoice } from '@/components/ui/ChipChoice';
+import { FilterBar } from '@/components/ui/FilterBar';
 import type { TransactionFilter } from '@/db/wallet/transactions';
 import { useNow } from '@/hooks/useNow';
 import { useTransactions } from '@/hooks/wallet';
@@ -24,19 +25,17 @@ export function TransactionsView({ header, chips, scope, onSearch }: LedgerViewP
       header={
         <>
           {header}
-          <SearchField
+          <FilterBar
             value={scope.search}
             onChangeText={onSearch}
-            placeholder={t('wallet.searchTransactions')}
-          />
-          <ChipRow>
+            placeholder={t('wallet.searchTransactions')}>
             {chips}
             <ChipChoice
               options={SIDES.map((value) => ({ value, label: t(`wallet.sides.${value}`) }))}
               value={side}
               onChange={setSide}
             />
-          </ChipRow>
+          </FilterBar>
           <LedgerTotalsLine totals={transactions.totals} counting="transactions" />
         </>
       }

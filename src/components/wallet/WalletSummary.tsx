@@ -20,8 +20,10 @@ export const WalletSummary = memo(function WalletSummary() {
   const isRoomy = use(PaneContext) === 'whole' && isSplit;
   const now = useNow();
   const { total } = useBalances(ownerIds);
-  const { data: flow = cashFlowOf([], now) } = useCashFlow(ownerIds);
-  const hasMoved = flow.income.total + flow.spending.total > 0;
+  const { data } = useCashFlow(ownerIds);
+  const flow = data ?? cashFlowOf([], now);
+  // The chart keeps its room while it loads, so the rows below do not jump.
+  const hasChart = !data || flow.income.total + flow.spending.total > 0;
   const period = t(flow.lastDay === gameDay(now) ? 'wallet.lastDays' : 'wallet.daysUpTo', {
     days: CASH_FLOW_DAYS,
     day: formatGameDay(flow.lastDay, now),
@@ -41,14 +43,14 @@ export const WalletSummary = memo(function WalletSummary() {
           unit={t('common.unit.isk')}
           testID="wallet-balance"
         />
-        {hasMoved && (
+        {hasChart && (
           <>
             <HStack wraps justify="space-between">
               <AppText variant="detail" tone="soft">
                 {period}
               </AppText>
               <AppText variant="strong" tone={changeTone(flow.net)} testID="wallet-net">
-                {t('wallet.net', { change: formatChange(flow.net) })}
+                {data ? t('wallet.net', { change: formatChange(flow.net) }) : t('common.noValue')}
               </AppText>
             </HStack>
             <DayBars
@@ -62,7 +64,7 @@ export const WalletSummary = memo(function WalletSummary() {
           </>
         )}
       </Card>
-      {isRoomy && hasMoved && (
+      {isRoomy && hasChart && (
         <Card style={styles.sources}>
           <TopSources flow={flow} />
         </Card>

@@ -1,19 +1,16 @@
 import { z } from 'zod';
-import { Failure, Held, Postponed } from '@/api/failures';
+import { Held, Postponed } from '@/api/failures';
 import { id } from '@/api/replyBody';
 import { pathOf } from '@/api/route';
 import { replaceRows } from '@/db/bulk';
 import { mention } from '@/db/names/mentions';
 import { releasePages } from '@/db/sync/heldPages';
 import type { Db } from '@/db/tables';
-import { SECOND } from '@/features/time';
 import { ownerParams, type SyncOwner } from '../../job';
 import { resourceOf } from '../../pull';
 import { list } from '../../replyShapes';
 
 const BLUEPRINT_COPY = -2;
-// The game opens 20 contracts in 10 seconds, and answers any more with this status.
-const THROTTLE = { status: 520, span: 10 * SECOND };
 
 const item = z
   .object({
@@ -64,6 +61,5 @@ export async function forgetItems(tx: Db, owner: SyncOwner, contractId: number) 
 /** How long the game wants us to wait before asking for items again. Null for a real failure. */
 export function waitAfter(error: unknown, now: number): number | null {
   if (error instanceof Postponed) return error.until - now;
-  if (error instanceof Held) return error.hold.until - now;
-  return error instanceof Failure && error.status === THROTTLE.status ? THROTTLE.span : null;
+  return error instanceof Held ? error.hold.until - now : null;
 }
