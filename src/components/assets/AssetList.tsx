@@ -8,7 +8,7 @@ import { useOwnerScope } from '@/hooks/ownerScope';
 import { t } from '@/i18n';
 import { OwnerChip, ReadState } from '../shell';
 import { PaneContext } from '../shell/Split';
-import { ChipRow, EmptyState, GroupedList, ListRow, NoMatches, SearchField, useLayout, type ListSection } from '../ui';
+import { ChipRow, EmptyState, GroupedList, HStack, ListRow, NoMatches, SearchField, useLayout, type ListSection } from '../ui';
 import { ItemRow } from './ItemRow';
 import { ListTotals } from './ListTotals';
 import { PlaceRow } from './PlaceRow';
@@ -28,7 +28,7 @@ export function AssetList() {
   const listing = useAssetListing(filter);
   const [openHolder, open] = useOpenHolder();
   const pane = use(PaneContext);
-  const ownerIn = useLayout().isSplit && pane === 'whole' ? 'column' : 'subtitle';
+  const isRoomy = useLayout().isSplit && pane === 'whole';
   const isSearch = listing.data?.isSearch;
 
   function sectionOf(section: PlaceSection): ListSection<Line> {
@@ -48,7 +48,7 @@ export function AssetList() {
       <ItemRow
         item={item}
         seenAs={isSearch ? 'hit' : 'stored'}
-        ownerIn={narrowTo && ownerIn}
+        ownerIn={narrowTo && (isRoomy ? 'column' : 'subtitle')}
         isSelected={item.itemId === openHolder?.itemId}
         onPress={itemId === null ? undefined : () => open({ ownerId: item.ownerId, itemId })}
       />
@@ -68,8 +68,11 @@ export function AssetList() {
     <GroupedList
       header={
         <>
-          <SearchField value={search} onChangeText={setSearch} placeholder={t('assets.search')} />
-          {narrowTo && (
+          <HStack>
+            <SearchField fills value={search} onChangeText={setSearch} placeholder={t('assets.search')} />
+            {isRoomy && <OwnerChip />}
+          </HStack>
+          {narrowTo && !isRoomy && (
             <ChipRow>
               <OwnerChip />
             </ChipRow>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { AssetRow, HolderKey } from '@/db/assets/rows';
 import { byCompartment } from '@/features/assets/compartments';
+import { stackAlike } from '@/features/assets/stacks';
 import { itemCountLabel, stowageLabel } from '@/features/assets/wording';
 import { formatAmount, formatCompactIsk, joinFacts } from '@/features/format';
 import { partyLabel, typeLabel } from '@/features/names';
@@ -42,7 +43,7 @@ export function HolderScreen({ holderKey }: { holderKey: HolderKey }) {
       testID="holder-screen">
       <GroupedList
         header={holder && <HolderFacts holder={holder} />}
-        sections={byCompartment(contents.data ?? [])}
+        sections={byCompartment(stackAlike(contents.data ?? []))}
         keyOf={(item) => item.itemId}
         renderRow={(item) => (
           <ItemRow

@@ -18,8 +18,8 @@ export function PlaceRow({ place, isOpen, onPress }: PlaceRowProps) {
       title={<PlaceName place={place} />}
       subtitle={isSearch ? matchCountLabel(itemCount) : itemCountLabel(itemCount)}
       value={formatCompact(place.value)}
-      valueTone="isk"
-      subValue={isSearch ? quantityLabel(quantity) : null}
+      valueTone={place.value > 0 ? 'isk' : undefined}
+      subValue={isSearch && quantity > itemCount ? quantityLabel(quantity) : null}
       isExpanded={isOpen}
       onPress={onPress}
       testID="asset-place"

@@ -28,7 +28,7 @@ const ASHORE = {
   division: /^CorpSAG\d$/,
   deliveries: /Deliveries$/,
   impounded: /^Impounded$/,
-  wrapped: /^AssetSafety$/,
+  recovered: /^AssetSafety$/,
   wardrobe: /^Wardrobe$/,
 };
 

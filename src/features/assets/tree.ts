@@ -1,4 +1,5 @@
 import { TYPE } from '../gameData/ids';
+import { ASSET_SAFETY_ID } from '../ids';
 
 interface Item {
   itemId: number;
@@ -27,16 +28,18 @@ export const NOWHERE = 0;
 /** Kept free in every hangar, for when its root turns out to be the ship being flown. */
 export const ROOT_POSITION = 0;
 
-const NOT_GOODS: readonly number[] = [TYPE.office, TYPE.assetSafetyWrap, TYPE.alliance];
+// A wrap that has been delivered does show: it lies in the hangar like a container, to be opened.
+const isGoods = ({ typeId, locationId }: ListedItem) =>
+  typeId === TYPE.assetSafetyWrap
+    ? locationId !== ASSET_SAFETY_ID
+    : typeId !== TYPE.office && typeId !== TYPE.alliance;
 
 // A corporation's own structure is one of its items, yet a place to the goods that are kept there.
 const FLAGS_AT_A_PLACE = ['OfficeFolder', 'CorpDeliveries'];
 
-// What holds for the wrap or office holds for the goods in it: they are not to hand.
-const HANDED_DOWN_FLAGS = ['AssetSafety', 'Impounded'];
-
-const unwrapped = (items: ListedItem[], flag: string) =>
-  HANDED_DOWN_FLAGS.includes(flag) ? items.map((item) => ({ ...item, flag })) : items;
+// Only the office is marked as impounded, yet it is the goods that are out of reach.
+const takenFrom = ({ flag }: ListedItem, items: ListedItem[]) =>
+  flag === 'Impounded' ? items.map((item) => ({ ...item, flag })) : items;
 
 function listIn<Row>(lists: Map<number, Row[]>, key: number): Row[] {
   const list = lists.get(key) ?? [];
@@ -60,9 +63,10 @@ export function stowByRoot(listed: readonly ListedItem[]): Map<number, StowedIte
   }
 
   function stow(items: ListedItem[], hangar: StowedItem[], holderPosition: number | null) {
-    for (const { itemId, typeId, quantity, isAssembled, isCopy, flag } of items) {
-      if (NOT_GOODS.includes(typeId)) {
-        stow(unwrapped(takeContents(itemId), flag), hangar, holderPosition);
+    for (const item of items) {
+      const { itemId, typeId, quantity, isAssembled, isCopy, flag } = item;
+      if (!isGoods(item)) {
+        stow(takenFrom(item, takeContents(itemId)), hangar, holderPosition);
         continue;
       }
       const stowed = {

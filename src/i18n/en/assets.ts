@@ -56,7 +56,7 @@ export const assets = {
     division: 'Division %{number}',
     deliveries: 'Deliveries',
     impounded: 'Impounded',
-    wrapped: 'Asset safety wrap',
+    recovered: 'Delivered from asset safety',
     wardrobe: 'Wardrobe',
   },
 };

@@ -5,13 +5,16 @@ import { list } from '../../replyShapes';
 import type { Section } from '../../section';
 import { discardHiddenInventories, stageInventory } from './staging';
 
-export const listedItem = z
+// Far past any real stack, and small enough that no sum of them overflows.
+const LARGEST_STACK = 1e12;
+
+const listedItem = z
   .object({
     item_id: id,
     type_id: id,
     location_id: id,
     location_flag: z.string(),
-    quantity: z.int(),
+    quantity: z.int().max(LARGEST_STACK),
     is_singleton: z.boolean(),
     is_blueprint_copy: maybe(z.boolean()),
   })
