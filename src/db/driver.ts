@@ -16,11 +16,6 @@ class SharedConnectionAdapter extends SqliteAdapter {
   override get supportsMultipleConnections() {
     return true;
   }
-
-  // An upgrade that is cut off must leave the old schema whole.
-  override get supportsTransactionalDdl() {
-    return true;
-  }
 }
 
 /**

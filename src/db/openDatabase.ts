@@ -1,8 +1,7 @@
 import { Kysely, sql } from 'kysely';
-import { Migrator } from 'kysely/migration';
 import type { SqlConnection } from './connection';
 import { shareConnection } from './driver';
-import { migrations } from './migrations';
+import { migrate } from './migrations/migrate';
 import type { Db, Tables } from './tables';
 
 const PRAGMAS = [
@@ -32,9 +31,7 @@ export async function openDatabase(sqlite: SqlConnection): Promise<Database> {
   const db = new Kysely<Tables>({ dialect: dialectAt(1) });
 
   for (const pragma of PRAGMAS) await sql.raw(`pragma ${pragma}`).execute(db);
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
-  const { error } = await migrator.migrateToLatest();
-  if (error) throw error;
+  await migrate(db);
 
   return {
     db,

@@ -14,7 +14,7 @@ import { plans } from './013-plans';
 import { topUp } from './014-topUp';
 import { killmails } from './015-killmails';
 
-/** Run in name order. A released migration never changes: add the next number. */
+/** Run in this order. A released migration never changes: add the next number. */
 export const migrations = {
   '001-roster': roster,
   '002-gameData': gameData,
