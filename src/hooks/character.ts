@@ -6,6 +6,7 @@ import { readCharacterSheet, readSkillSheet, readWhereabouts } from '@/db/charac
 import { saveRosterOrder } from '@/db/rosterOrder';
 import { listStatuses, listTroubledStatuses } from '@/db/sync/sectionStatuses';
 import { firstSyncProgress } from '@/features/signIn/firstSync';
+import { lastSyncAt } from '@/features/sync/freshness';
 import { hasFailed, type OwnedStatus } from '@/features/sync/sectionStatus';
 import { sections } from '@/sync/sections';
 import { removeCharacter } from '@/sync/signIn/removeCharacter';
@@ -39,6 +40,11 @@ export function useSyncFailures(): Partial<Record<number, OwnedStatus>> {
 export function useSectionStatuses(characterId: number): OwnedStatus[] {
   const { data = [] } = useRead(listStatuses, { ownerIds: [characterId] });
   return CHARACTER_SECTIONS.flatMap(({ id }) => data.filter(({ sectionId }) => sectionId === id));
+}
+
+/** Until it has, having no rows does not mean having nothing. */
+export function useHasSynced(characterId: number, sectionId: string): boolean {
+  return lastSyncAt(useSectionStatuses(characterId), [sectionId]) !== null;
 }
 
 export function useFirstSync(characterId: number) {

@@ -1,8 +1,12 @@
 import { memoize } from 'es-toolkit';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { listDirectors } from '@/db/directors';
+import { outcomeWords, type ShownOutcome } from '@/features/signIn/wording';
 import { createSignInFlow } from '@/stores/signInFlow';
 import { useCore } from './core';
+import { useOwners } from './roster';
+import { useRead } from './useRead';
 
 const signInFlowOf = memoize(createSignInFlow);
 
@@ -10,6 +14,10 @@ const signInFlowOf = memoize(createSignInFlow);
 export function useSignIn() {
   const { store, ...actions } = signInFlowOf(useCore());
   return { ...useStore(store), ...actions };
+}
+
+export function useOutcomeWords(outcome: ShownOutcome) {
+  return outcomeWords(outcome, useOwners(), useRead(listDirectors).data);
 }
 
 /** Finishes a sign-in whose callback arrives as a link, or launched the app. */

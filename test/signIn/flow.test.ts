@@ -17,9 +17,9 @@ async function launchFlow() {
   const open = jest.spyOn(app.services.signInBrowser, 'open').mockImplementation(visit);
   const flow = createSignInFlow(app.core);
 
-  function shown() {
+  function shown(directors) {
     const { outcome } = flow.store.getState();
-    return outcome && outcomeWords(outcome, new Map());
+    return outcome && outcomeWords(outcome, new Map(), directors);
   }
 
   async function abandonedCallback(intent) {
@@ -51,6 +51,19 @@ test('a registered director keeps its corporation when it re-authorises', async 
   await flow.reauthorise(pilot.id);
 
   expect(shown()).toEqual({ title: 'Ada Voss is signed in again' });
+  expect(await listDirectors(app.db)).toMatchObject([{ standing: 'acting' }]);
+});
+
+test('a director picked under “Add” is offered its corporation back', async () => {
+  const { app, pilot, flow, shown } = await launchFlow();
+  await app.signIn(pilot);
+  await app.linkDirector(pilot);
+
+  await flow.add();
+  const { next } = shown(await listDirectors(app.db));
+  await flow.start(next.intent);
+
+  expect(next.label).toBe('Re-authorise Ada Voss');
   expect(await listDirectors(app.db)).toMatchObject([{ standing: 'acting' }]);
 });
 

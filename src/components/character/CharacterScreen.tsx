@@ -20,13 +20,13 @@ export interface CharacterScreenProps {
 const TAB_OPTIONS = CHARACTER_TABS.map(({ name, label }) => ({ value: name, label }));
 
 export function CharacterScreen({ character, tab }: CharacterScreenProps) {
-  const { id, name, isSignedOut } = character;
-  const { isShort } = useLayout();
+  const { id, name, isSignedOut, corporationTicker } = character;
+  const { isCompact, isShort } = useLayout();
   const scope = useMemo(() => ({ ownerIds: [id] }), [id]);
   return (
     <Screen
       title={name}
-      subtitle={corporationLabel(character)}
+      subtitle={isCompact ? (corporationTicker ?? undefined) : corporationLabel(character)}
       parent="/"
       leading={<HeaderPortrait characterId={id} />}
       sectionIds={tab.sectionIds}

@@ -1,7 +1,7 @@
 import { xor } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { groupSkills, knownSkills, skillTally } from '@/features/character/skillGroups';
-import { formatCount } from '@/features/format';
+import { formatCompact, formatCount } from '@/features/format';
 import { totalSpOf, type RosterCharacter } from '@/features/roster/character';
 import { useSkillSheet } from '@/hooks/character';
 import { useNow } from '@/hooks/useNow';
@@ -41,7 +41,7 @@ export function SkillsTab({ character }: { character: RosterCharacter }) {
         figures={[
           {
             label: t('roster.skillPoints'),
-            value: formatCount(totalSpOf(character, now) ?? 0),
+            value: formatCompact(totalSpOf(character, now) ?? 0),
             tone: 'accent',
           },
           { label: t('character.skills.known'), value: formatCount(skills.length) },

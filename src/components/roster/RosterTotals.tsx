@@ -23,7 +23,7 @@ export function RosterTotals() {
           value: wealth === undefined ? t('common.noValue') : formatCompact(wealth),
           tone: 'isk',
         },
-        { label: t('roster.skillPoints'), value: formatCompact(sp) },
+        { label: t('roster.skillPoints'), value: sp > 0 ? formatCompact(sp) : t('common.noValue') },
         { label: t('roster.training.title'), value: trainingShare(trainingTotals(roster, now)) },
       ]}
     />

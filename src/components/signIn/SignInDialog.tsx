@@ -1,7 +1,6 @@
 import { Platform } from 'react-native';
-import { outcomeWords } from '@/features/signIn/wording';
-import { useOwners } from '@/hooks/roster';
-import { useSignIn } from '@/hooks/signIn';
+import type { ShownOutcome } from '@/features/signIn/wording';
+import { useOutcomeWords, useSignIn } from '@/hooks/signIn';
 import { t } from '@/i18n';
 import { AppText, Button, Dialog, VStack } from '../ui';
 import { FirstSyncProgress } from './FirstSyncProgress';
@@ -9,15 +8,11 @@ import { FirstSyncProgress } from './FirstSyncProgress';
 // Android's sign-in tab always shares the browser's cookies.
 const ACCOUNT_HINT = Platform.OS === 'android' ? 'sharedWindow' : 'privateWindow';
 
-/** It stays up during the next sign-in: iOS cannot open the browser over a closing dialog. */
-export function SignInDialog() {
-  const { outcome, isBusy, start, dismiss } = useSignIn();
-  const owners = useOwners();
-  if (!outcome) return null;
-
-  const { again, ...words } = outcomeWords(outcome, owners);
+/** It stays up during the next sign-in, so that the browser never opens over a closing dialog. */
+export function SignInDialog({ outcome }: { outcome: ShownOutcome }) {
+  const { isBusy, start, dismiss } = useSignIn();
+  const { next, ...words } = useOutcomeWords(outcome);
   const hasSucceeded = outcome.kind !== 'failed';
-  const offersAccounts = hasSucceeded && again !== undefined;
   return (
     <Dialog
       isOpen
@@ -25,20 +20,20 @@ export function SignInDialog() {
       onClose={dismiss}
       buttons={
         <VStack fills>
-          {again !== undefined && (
+          {next && (
             <Button
               variant="primary"
-              label={again}
+              label={next.label}
               isBusy={isBusy}
-              onPress={() => start(outcome.intent)}
+              onPress={() => start(next.intent)}
             />
           )}
-          {offersAccounts && (
+          {next && hasSucceeded && (
             <>
               <Button
                 label={t('signIn.useAnotherAccount')}
                 isDisabled={isBusy}
-                onPress={() => start(outcome.intent, { isPrivate: true })}
+                onPress={() => start(next.intent, { isPrivate: true })}
               />
               <AppText variant="caption" tone="muted" align="center">
                 {t(`signIn.accountHint.${ACCOUNT_HINT}`)}
@@ -46,7 +41,7 @@ export function SignInDialog() {
             </>
           )}
           <Button
-            variant={again === undefined ? 'primary' : 'quiet'}
+            variant={next ? 'quiet' : 'primary'}
             label={t(hasSucceeded ? 'common.done' : 'common.close')}
             onPress={dismiss}
           />

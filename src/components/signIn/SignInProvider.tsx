@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import { useSignInCallbacks } from '@/hooks/signIn';
+import { useSignIn, useSignInCallbacks } from '@/hooks/signIn';
 import { SignInDialog } from './SignInDialog';
 
 export function SignInProvider({ children }: { children: ReactNode }) {
+  const { outcome } = useSignIn();
   useSignInCallbacks();
   return (
     <>
       {children}
-      <SignInDialog />
+      {outcome && <SignInDialog outcome={outcome} />}
     </>
   );
 }

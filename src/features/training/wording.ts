@@ -21,8 +21,9 @@ export function stoppageNote(training: StoppedTraining, now: number): string {
     : t('roster.training.stoppedFor', { span: formatSpan(span - (span % MINUTE)) });
 }
 
-/** `9 of 12` */
+/** `9 of 12`, or a dash until some queue has synced. */
 export function trainingShare({ counts, characters }: TrainingTotals): string {
+  if (!Object.values(counts).some(Boolean)) return t('common.noValue');
   return t('roster.training.share', { training: counts.training, total: characters });
 }
 

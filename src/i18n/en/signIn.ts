@@ -3,11 +3,13 @@ export const signIn = {
   renewed: '%{name} is signed in again',
   alreadyListed: '%{name} is already on the roster',
   alreadyListedMessage: 'Its sign-in was renewed, and its history is kept.',
+  lostCorporation:
+    'That sign-in left out the corporation that %{name} directs. Re-authorise to keep it syncing.',
   someoneElse: 'You signed in as %{name}, so %{wanted} still needs to be re-authorised.',
   addAnother: 'Add another',
   useAnotherAccount: 'Use another account',
   accountHint: {
-    privateWindow: 'Opens a private window, so that the game asks you to log in.',
+    privateWindow: 'Asks you to log in afresh, in a private window.',
     sharedWindow: 'If the game’s page still shows this account, log out there to reach another.',
   },
   progress: {

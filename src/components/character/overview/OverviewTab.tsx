@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/design/tokens';
 import type { RosterCharacter } from '@/features/roster/character';
 import { useCharacterSheet } from '@/hooks/character';
 import { t } from '@/i18n';
@@ -24,20 +26,24 @@ export function OverviewTab({ character }: { character: RosterCharacter }) {
         <>
           <PilotRows character={character} sheet={sheet} />
           {sheet.attributes && <AttributesCard attributes={sheet.attributes} />}
-          <ImplantRows implants={sheet.implants} />
+          <ImplantRows characterId={character.id} implants={sheet.implants} />
           <CloneRows character={character} sheet={sheet} />
           <SyncRows character={character} />
         </>
       ) : (
         <ReadState read={read} />
       )}
-      <Button
-        variant="destructive"
-        icon="trash-can-outline"
-        label={t('roster.remove.action', { name: character.name })}
-        onPress={askToRemove}
-      />
+      <View style={styles.apart}>
+        <Button
+          variant="destructive"
+          icon="trash-can-outline"
+          label={t('roster.remove.action', { name: character.name })}
+          onPress={askToRemove}
+        />
+      </View>
       {removal.isOpen && <RemoveCharacterDialog character={character} onClose={removal.onClose} />}
     </ScrollPage>
   );
 }
+
+const styles = StyleSheet.create({ apart: { marginTop: space.xl } });

@@ -1,4 +1,5 @@
 import { formatAmount, formatIsk } from '@/features/format';
+import { useHasSynced } from '@/hooks/character';
 import { useOwnerWealth } from '@/hooks/wealth';
 import { t } from '@/i18n';
 import { AppText, Card, Figure, HStack, Meter } from '../../ui';
@@ -10,6 +11,10 @@ const PARTS = [
 
 export function WealthCard({ characterId }: { characterId: number }) {
   const wealth = useOwnerWealth(characterId);
+  const isKnown = {
+    wallet: useHasSynced(characterId, 'balances'),
+    assets: useHasSynced(characterId, 'assets'),
+  };
   const shares = PARTS.map(({ part, tone }) => ({
     tone,
     value: wealth && wealth.total > 0 ? wealth[part] / wealth.total : 0,
@@ -28,7 +33,7 @@ export function WealthCard({ characterId }: { characterId: number }) {
             {t(`character.wealth.${part}`)}
           </AppText>
           <AppText variant="strong" tone={tone}>
-            {wealth ? formatIsk(wealth[part]) : t('common.noValue')}
+            {wealth && isKnown[part] ? formatIsk(wealth[part]) : t('common.noValue')}
           </AppText>
         </HStack>
       ))}
