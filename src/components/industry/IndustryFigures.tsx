@@ -39,7 +39,7 @@ export function SlotFigures({ slots }: { slots: CharacterSlots[] }) {
     <FigureStrip
       figures={SLOT_KINDS.map((kind) => ({
         label: t(`industry.slotKinds.${kind}`),
-        value: freeOf(sumSlots(slots, [kind])),
+        value: t('industry.freeCount', { free: formatCount(sumSlots(slots, [kind]).free) }),
       }))}
     />
   );

@@ -1,14 +1,8 @@
 import { useState } from 'react';
 import { OwnerChip, ReadState } from '@/components/shell';
-import {
-  ChipRow,
-  EmptyState,
-  GroupedList,
-  NoMatches,
-  SearchField,
-  Segmented,
-} from '@/components/ui';
+import { ChipRow, EmptyState, GroupedList, NoMatches, Segmented } from '@/components/ui';
 import { ChipChoice } from '@/components/ui/ChipChoice';
+import { SearchAndChips } from '@/components/ui/SearchAndChips';
 import type { ListedJob } from '@/db/industry';
 import { activityIdsOf, SLOT_KINDS, type SlotKind } from '@/features/industry/activities';
 import { JOB_STATES, jobStateOf } from '@/features/industry/jobs';
@@ -65,16 +59,12 @@ export function IndustryList() {
             value={view}
             onChange={setView}
           />
-          {showsJobs && (
-            <SearchField
+          {showsJobs ? (
+            <SearchAndChips
               value={search}
               onChangeText={setSearch}
-              placeholder={t('industry.search')}
-            />
-          )}
-          <ChipRow>
-            <OwnerChip />
-            {showsJobs && (
+              placeholder={t('industry.search')}>
+              <OwnerChip />
               <ChipChoice
                 options={SLOT_KINDS.map((value) => ({
                   value,
@@ -83,8 +73,12 @@ export function IndustryList() {
                 value={kind}
                 onChange={setKind}
               />
-            )}
-          </ChipRow>
+            </SearchAndChips>
+          ) : (
+            <ChipRow>
+              <OwnerChip />
+            </ChipRow>
+          )}
         </>
       }
       sections={

@@ -62,7 +62,7 @@ export function ColonyDetail({ colony, now }: { colony: Colony; now: number }) {
           ))}
         </RowGroup>
       )}
-      <RowGroup>
+      <RowGroup label={t('planets.colony')}>
         <ListRow
           title={t('planets.commandCentre')}
           value={t('planets.level', { level: colony.upgradeLevel })}

@@ -1,14 +1,7 @@
 import { useState } from 'react';
 import { OwnerChip, ReadState } from '@/components/shell';
-import {
-  ChipRow,
-  EmptyState,
-  GroupedList,
-  NoMatches,
-  SearchField,
-  Sheet,
-  useDisclosure,
-} from '@/components/ui';
+import { EmptyState, GroupedList, NoMatches, Sheet, useDisclosure } from '@/components/ui';
+import { SearchAndChips } from '@/components/ui/SearchAndChips';
 import { COLONY_STATES, colonyStateOf, type Colony } from '@/features/planets/colony';
 import { planetLabel } from '@/features/planets/wording';
 import { useOwnerScope } from '@/hooks/ownerScope';
@@ -44,14 +37,12 @@ export function ColonyList() {
         header={
           <>
             <ColonyFigures totals={totals} now={now} />
-            <SearchField
+            <SearchAndChips
               value={search}
               onChangeText={setSearch}
-              placeholder={t('planets.search')}
-            />
-            <ChipRow>
+              placeholder={t('planets.search')}>
               <OwnerChip charactersOnly />
-            </ChipRow>
+            </SearchAndChips>
           </>
         }
         sections={COLONY_STATES.map((state) => ({

@@ -28,6 +28,7 @@ export const industry = {
   forOwner: 'For %{owner}',
   byCharacter: 'By character',
   free: '%{free} of %{total} free',
+  freeCount: '%{free} free',
   empty: {
     jobs: {
       title: 'No jobs running',

@@ -39,6 +39,7 @@ export const planets = {
   nothingBuilt: 'Extracts and makes nothing',
   layoutUnknown: 'Its buildings have not been read yet',
   factories: { one: '1 factory', other: '%{count} factories' },
+  colony: 'Colony',
   commandCentre: 'Command centre',
   level: 'Level %{level}',
   buildings: 'Buildings',

@@ -29,7 +29,7 @@ export const planetNames = choreOf({
   label: 'planets.sections.names',
   tier: 'lookups',
   calls: [planets.route, schematics.route],
-  watches: ['colonies', 'factories', 'places', 'staticMisses'],
+  watches: ['colonies', 'factories', 'places', 'staticMisses', 'staticRoutes'],
   async run(job) {
     await lookUp(job, planets, await listUnnamedPlanets(job.db, SLICE));
     await lookUp(job, schematics, await listUnnamedSchematics(job.db, SLICE));

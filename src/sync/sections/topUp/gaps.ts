@@ -9,7 +9,7 @@ export const gameDataGaps = restingChoreOf({
   id: 'gameDataGaps',
   label: 'sync.sections.gameDataGaps',
   calls: [types.route, groups.route, stations.route, systems.route, constellationRoute],
-  watches: ['wantedTypes', 'itemTypes', 'places', 'solarSystems', 'staticMisses'],
+  watches: ['wantedTypes', 'itemTypes', 'places', 'solarSystems', 'staticMisses', 'staticRoutes'],
   async run(job) {
     await lookUp(job, types, await listTypeGaps(job.db, SLICE));
     await lookUp(job, stations, await listStationGaps(job.db, SLICE));

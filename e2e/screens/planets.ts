@@ -1,0 +1,13 @@
+import type { Page } from '@playwright/test';
+
+export function planetsScreen(page: Page) {
+  const screen = page.getByTestId('planets-screen');
+  const colonies = screen.getByTestId('colony-row');
+  return {
+    stopped: screen.getByTestId('extractors-stopped'),
+    search: screen.getByRole('searchbox'),
+    colonies,
+    colony: (planet: string) => colonies.filter({ hasText: planet }),
+    detail: page.getByRole('dialog'),
+  };
+}
