@@ -38,8 +38,8 @@ export function SkillFacts({ skill, trainee, catalogue }: SkillProps) {
       <RowGroup>
         <ListRow
           title={joinFacts(
-            t(`skills.attribute.${skill.primaryAttribute}`),
-            t(`skills.attribute.${skill.secondaryAttribute}`)
+            t(`character.attributes.${skill.primaryAttribute}`),
+            t(`character.attributes.${skill.secondaryAttribute}`)
           )}
           subtitle={t('skills.detail.attributes')}
           value={t('skills.rank', { rank: skill.rank })}

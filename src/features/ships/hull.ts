@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { t } from '@/i18n';
 import { joinFacts } from '../format';
 import type { SkillCatalogue, SkillLevel } from '../skills/catalogue';
@@ -23,8 +24,10 @@ export function hullsOf(types: readonly HullType[], catalogue: SkillCatalogue): 
   return types.map((type) => ({ ...type, steps: stepsFor(type.requires, catalogue) }));
 }
 
-export const raceNameOf = ({ race }: HullType) =>
-  race === 'other' ? null : t(`ships.race.${race}`);
+// A search asks for every hull's at each letter typed.
+const raceName = memoize((race: Race) => t(`ships.race.${race}`));
+
+export const raceNameOf = ({ race }: HullType) => (race === 'other' ? null : raceName(race));
 
 /** `Logistics · Amarr` */
 export const describeHull = (hull: HullType) => joinFacts(hull.groupName, raceNameOf(hull));

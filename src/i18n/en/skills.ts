@@ -11,13 +11,6 @@ export const skills = {
   toNext: 'Next: %{effort}',
   plansHint: 'Line up skills and see how long they take',
   mark: { training: 'Training', queued: 'Queued' },
-  attribute: {
-    charisma: 'Charisma',
-    intelligence: 'Intelligence',
-    memory: 'Memory',
-    perception: 'Perception',
-    willpower: 'Willpower',
-  },
   detail: {
     level: 'Level',
     untrained: 'None',
