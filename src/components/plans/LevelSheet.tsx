@@ -10,7 +10,8 @@ import { levelsUpTo, type Steps } from '@/features/skills/steps';
 import type { Trainee } from '@/features/skills/trainee';
 import { MAX_LEVEL } from '@/features/training/skillPoints';
 import { t } from '@/i18n';
-import { ListRow, Pill, RowGroup, Sheet } from '../ui';
+import { ListRow, Pill, RowGroup } from '../ui';
+import { SteadySheet } from '../ui/SteadySheet';
 
 interface LevelSheetProps {
   isOpen: boolean;
@@ -58,8 +59,8 @@ export function LevelSheet(props: LevelSheetProps) {
   }
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('plans.add.chooseLevel')}>
+    <SteadySheet isOpen={isOpen} onClose={onClose} title={t('plans.add.chooseLevel')}>
       <RowGroup>{levelsUpTo({ skillId: skill.id, level: MAX_LEVEL }).map(renderLevel)}</RowGroup>
-    </Sheet>
+    </SteadySheet>
   );
 }

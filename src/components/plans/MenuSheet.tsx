@@ -1,4 +1,5 @@
-import { ListRow, RowGroup, Sheet, type IconName } from '../ui';
+import { ListRow, RowGroup, type IconName } from '../ui';
+import { SteadySheet } from '../ui/SteadySheet';
 
 export interface MenuItem {
   /** Needed where two labels can be the same. */
@@ -36,8 +37,8 @@ export function MenuSheet({ items, ...sheet }: MenuSheetProps) {
   }
 
   return (
-    <Sheet {...sheet}>
+    <SteadySheet {...sheet}>
       <RowGroup>{items.map(renderItem)}</RowGroup>
-    </Sheet>
+    </SteadySheet>
   );
 }
