@@ -15,6 +15,7 @@ export function Scoreline({ totals }: { totals: KillmailTotals | undefined }) {
   const counts = {
     label: t('killmails.totals.counts'),
     value: sides.map(({ count }) => formatCount(count)).join(' / ') || t('common.noValue'),
+    testID: totals && 'killmail-counts',
   };
 
   return (
