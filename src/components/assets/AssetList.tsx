@@ -14,8 +14,6 @@ import { ListTotals } from './ListTotals';
 import { PlaceRow } from './PlaceRow';
 import { useOpenHolder } from './useOpenHolder';
 
-export { ASSET_SECTION_IDS } from './sectionIds';
-
 /** A section stands for its own "Show more" row. */
 type Line = AssetRow | PlaceSection;
 
