@@ -47,17 +47,18 @@ function ContractFigures({ totals }: { totals: ContractTotals | undefined }) {
 
 export function ContractList() {
   const { ownerIds } = useOwnerScope();
-  const [view, setView] = useState<ContractFilter['view']>('open');
+  const [chosenView, setView] = useState<ContractFilter['view']>();
   const [search, setSearch] = useState('');
   const [chosenId, open] = useChosenContract();
   const now = useNow();
   const totals = useContractTotals(ownerIds);
   const scope = { ownerIds, search, asOf: totals?.asOf ?? 0 };
+  const listed = useContractCounts({ ...scope, search: '' });
+  const view = chosenView ?? (listed?.open === 0 && listed.history > 0 ? 'history' : 'open');
   const contracts = useContracts({ ...scope, view });
   const count = useContractCounts(scope)?.[view] ?? 0;
-  const offers = useContractCounts({ ...scope, search: '' })?.alliance ?? 0;
   const views =
-    offers > 0 || view === 'alliance' ? ([...OWN_VIEWS, 'alliance'] as const) : OWN_VIEWS;
+    listed?.alliance || view === 'alliance' ? ([...OWN_VIEWS, 'alliance'] as const) : OWN_VIEWS;
 
   return (
     <GroupedList

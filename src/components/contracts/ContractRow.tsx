@@ -60,7 +60,7 @@ export function ContractRow({ contract, now, ...row }: ContractRowProps) {
             {end && <Icon name="arrow-right" size="xs" tone="soft" />}
             {end && <Stop place={end} />}
           </HStack>
-          <HStack wraps justify="space-between">
+          <HStack wraps gap="xs" justify="space-between">
             <ContractStatus contract={contract} now={now} />
             <AppText variant="caption" tone="soft">
               {joinFacts(

@@ -2,13 +2,7 @@ import { TypeIcon } from '@/components/game';
 import { OwnerAndPlace } from '@/components/game/OwnerAndPlace';
 import { ListRow, Meter } from '@/components/ui';
 import type { ListedOrder } from '@/db/orders';
-import {
-  formatCompact,
-  formatCount,
-  formatShortDate,
-  formatSpan,
-  joinFacts,
-} from '@/features/format';
+import { formatCompact, formatShortDate, formatSpan, joinFacts } from '@/features/format';
 import { formatUnitPrice } from '@/features/format/unitPrice';
 import { typeLabel } from '@/features/names';
 import { orderStateOf } from '@/features/orders/state';
@@ -45,8 +39,8 @@ export function OrderRow({ order, now }: { order: ListedOrder; now: number }) {
   const owner = useOwnerLabel(order.ownerId);
   const traded = order.volumeTotal - order.volumeRemain;
   const progress = t('orders.filledOf', {
-    part: formatCount(traded),
-    total: formatCount(order.volumeTotal),
+    part: formatCompact(traded),
+    total: formatCompact(order.volumeTotal),
   });
   const terms = t(order.isBuy ? 'orders.buyAt' : 'orders.sellAt', {
     price: formatUnitPrice(order.price),
