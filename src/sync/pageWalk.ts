@@ -6,7 +6,7 @@ import type { Route, RouteParams } from '@/api/route';
 import { holdPages, keepPageBody, type HeldPage, type ReplyKey } from '@/db/sync/heldPages';
 import { isOver } from '@/features/sync/sectionStatus';
 import type { Job } from './job';
-import type { ReplyShape } from './replyShapes';
+import type { PageRead, ReplyShape } from './replyShapes';
 
 // One great hangar must leave room for everyone else's requests.
 const PAGES_AT_ONCE = 10;
@@ -28,14 +28,21 @@ export interface Page<Data> {
 const isOfSameSnapshot = (a: HeldPage, b: HeldPage) =>
   a.lastModified === null || b.lastModified === null || a.lastModified === b.lastModified;
 
+// A 304 need not say how many pages there are now, so a last page that may be full is asked for
+// outright. The game documents no page size, but every one that has been seen is a round number.
+const mayHideAnotherPage = ({ page, pageCount, rowCount }: HeldPage) =>
+  page === pageCount && rowCount > 0 && rowCount % 50 === 0;
+
 async function request<Data>(
   { job, route, params, shape }: Walk<Data>,
   page: number,
-  etag?: string | null
+  before?: HeldPage
 ) {
+  const etag = before && !mayHideAnotherPage(before) ? before.etag : null;
   try {
     const reply = await job.ask(route, { params, query: page > 1 ? { page } : {}, etag });
-    return { reply, read: etag && reply.text === null ? null : shape.read(reply.text) };
+    const isUnchanged = before?.etag && (reply.text === null || reply.etag === before.etag);
+    return { reply, read: isUnchanged ? null : shape.read(reply.text) };
   } catch (error) {
     if (!isFailure(error, 'notFound')) throw error;
     if (page > 1) throw new Failure('shifting');
@@ -48,26 +55,25 @@ async function request<Data>(
   }
 }
 
+function contentsOf({ data, skippedRows }: PageRead<unknown>, etag: string | null) {
+  const rowCount = skippedRows + (Array.isArray(data) ? data.length : 0);
+  return { etag, rowCount, skippedRows, pageCount: 1, isStored: 0 as const };
+}
+
 /** Fetches one page. One of several is saved at once, so that a walk cut off can resume. */
 export async function fetchPage<Data>(
   walk: Walk<Data>,
   page: number,
   before?: HeldPage
 ): Promise<Page<Data>> {
-  const { reply, read } = await request(walk, page, before?.etag);
-  const { text, ...facts } = reply;
-  const held: HeldPage = {
-    ...facts,
-    page,
-    pageCount: facts.pageCount ?? (read ? null : before?.pageCount) ?? 1,
-    etag: (read ? facts.etag : before?.etag) ?? null,
-    skippedRows: (read ?? before)?.skippedRows ?? 0,
-    isStored: !read && before ? before.isStored : 0,
-  };
+  const { reply, read } = await request(walk, page, before);
+  const { text, etag, pageCount, ...dates } = reply;
+  const contents = read ? contentsOf(read, etag) : (before as HeldPage);
+  const held = { ...contents, ...dates, page, pageCount: pageCount ?? contents.pageCount };
   if (held.pageCount > 1) {
     await walk.job.write(async (tx) => {
       await holdPages(tx, walk.key, [held]);
-      if (text !== null) await keepPageBody(tx, walk.key, page, text);
+      if (read && text !== null) await keepPageBody(tx, walk.key, page, text);
     });
   }
   return { held, data: read?.data };
@@ -79,7 +85,8 @@ async function walkOnce<Data>(walk: Walk<Data>, heldPages: HeldPage[]): Promise<
     const isFresh =
       held && !isOver({ from: held.receivedAt, until: held.expiresAt }, walk.job.now());
     if (isFresh && isOfSameSnapshot(held, first ?? held)) return { held };
-    const fetched = await fetchPage(walk, page, held);
+    const before = held && { ...held, pageCount: (first ?? held).pageCount };
+    const fetched = await fetchPage(walk, page, before);
     if (first && !isOfSameSnapshot(fetched.held, first)) throw new Failure('shifting');
     return fetched;
   }
@@ -89,13 +96,21 @@ async function walkOnce<Data>(walk: Walk<Data>, heldPages: HeldPage[]): Promise<
   if (pageCount <= 1) return [first];
   if (expiresAt - walk.job.now() <= SHORTEST_LIFETIME) throw new Postponed(expiresAt);
 
-  const pages = new PQueue({ concurrency: PAGES_AT_ONCE });
-  const visits = range(2, pageCount + 1).map((page) => () => visit(page, first.held));
+  const turns = new PQueue({ concurrency: PAGES_AT_ONCE });
+  const pages = [first];
+  // When the first page is unchanged, only a later one may tell that the list has grown.
+  const statedCount = () => Math.max(...pages.map(({ held }) => held.pageCount));
   try {
-    return [first, ...(await pages.addAll(visits, { throwOnTimeout: true }))];
+    while (pages.length < statedCount()) {
+      const visits = range(pages.length + 1, statedCount() + 1).map(
+        (page) => () => visit(page, first.held)
+      );
+      pages.push(...(await turns.addAll(visits, { throwOnTimeout: true })));
+    }
+    return pages;
   } finally {
-    pages.clear();
-    await pages.onIdle();
+    turns.clear();
+    await turns.onIdle();
   }
 }
 

@@ -84,7 +84,11 @@ export async function pull<Data>(
     'stage' in resource
       ? await resource.stage(data, job, params)
       : (tx: Db) => resource.store(tx, data, job, params);
-  const stored = pages.map(({ held }) => ({ ...held, isStored: 1 as const }));
+  const stored = pages.map(({ held }) => ({
+    ...held,
+    pageCount: pages.length,
+    isStored: 1 as const,
+  }));
   await job.write(async (tx) => {
     await store(tx);
     await holdPages(tx, key, stored);

@@ -44,7 +44,7 @@ async function statusAfter(
     return waitingUntil(now);
   }
   // The character's own row says so, and nothing is wrong with this section.
-  if (isFailure(error, 'signedOut')) return before;
+  if (isFailure(error, 'signedOut')) return { ...before, wakesWhenDue: false };
   const { problem, status } = error instanceof Failure ? error : new Failure('storage');
   return afterFailure(before, { problem, httpStatus: status }, now);
 }

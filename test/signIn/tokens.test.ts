@@ -105,3 +105,15 @@ test('a token whose character is gone is swept up at launch', async () => {
 
   await eventually(() => expect(savedKeys(app)).toBe(''));
 });
+
+test('a character signed out while a retry is waiting comes to rest', async () => {
+  const pilot = aPilot();
+  const app = await launch({ pilots: [pilot] });
+  app.standIn.faults.add({ match: { path: /\/wallet$/ }, times: 1, effect: { status: 500 } });
+  await app.syncAfter(5 * MINUTE);
+
+  app.standIn.faults.revokeGrant(pilot.id);
+  await app.advance(MINUTE);
+
+  expect(await readRoster(app.db)).toMatchObject([{ isSignedOut: 1 }]);
+});

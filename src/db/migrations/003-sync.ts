@@ -27,6 +27,7 @@ export const sync = statements(
     lastModified text,
     receivedAt integer not null,
     expiresAt integer not null,
+    rowCount integer not null default 0,
     skippedRows integer not null,
     isStored integer not null,
     primary key (ownerId, path, page)

@@ -13,7 +13,7 @@ export function listHeldPages(db: Db, key: ReplyKey): Promise<HeldPage[]> {
   return db
     .selectFrom('heldPages')
     .select(['page', 'pageCount', 'etag', 'lastModified', 'receivedAt', 'expiresAt'])
-    .select(['skippedRows', 'isStored'])
+    .select(['rowCount', 'skippedRows', 'isStored'])
     .where((where) => where.and(key))
     .execute();
 }

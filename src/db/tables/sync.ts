@@ -25,6 +25,7 @@ export interface SyncTables {
     lastModified: string | null;
     receivedAt: number;
     expiresAt: number;
+    rowCount: Generated<number>;
     skippedRows: number;
     /** False while the page waits for the rest of its walk. */
     isStored: Flag;
