@@ -23,7 +23,7 @@ export async function readWealth(db: Db): Promise<OwnerWealth[]> {
   const owners = ownerIds.map((ownerId) => {
     const wallet = walletOf[ownerId]?.balance ?? 0;
     const { value: assets = 0, isPriced = false } = assetsOf[ownerId] ?? {};
-    const isWhole = ownerId in walletOf && ownerId in assetsOf;
+    const isWhole = ownerId in walletOf && (isPriced || assets > 0);
     return { ownerId, wallet, assets, total: wallet + assets, isWhole, isPriced };
   });
   return orderBy(owners, ['total', 'ownerId'], ['desc', 'asc']);

@@ -63,6 +63,7 @@ describe.each([/\/wallet$/, /\/assets$/, /\/prices$/])('while %s fails', (path) 
     const mend = breakRoute(app);
     await app.signIn(pilot);
     expect(await app.rows('wealthSnapshots')).toEqual([]);
+    expect(await readWealth(app.db)).toMatchObject([{ isWhole: false }]);
 
     mend();
     await app.advance(MINUTE);

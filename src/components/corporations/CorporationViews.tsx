@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Corporation } from '@/db/corporations';
 import { space } from '@/design/tokens';
 import { t } from '@/i18n';
@@ -14,9 +14,12 @@ const VIEWS = [
   { name: 'industry', icon: 'factory' },
 ] as const;
 
+const NARROWEST = 108;
+
 /** The combined views, each narrowed to one corporation. */
 export function CorporationViews({ corporation }: { corporation: Corporation }) {
   const { isSplit, isShort } = useLayout();
+  const minWidth = NARROWEST * useWindowDimensions().fontScale;
   return (
     <HStack wraps>
       {VIEWS.map(({ name, icon }) => {
@@ -26,7 +29,7 @@ export function CorporationViews({ corporation }: { corporation: Corporation }) 
             key={name}
             label={t('corporations.openView', { view, corporation: corporation.name })}
             onPress={() => router.push(`/stats/${name}?owner=${corporation.id}`)}
-            style={[styles.view, !isSplit && !isShort && styles.third]}>
+            style={[styles.view, { minWidth }, !isSplit && !isShort && styles.third]}>
             <Icon name={icon} size="sm" tone="accent" />
             <AppText variant="strong" tone="soft">
               {view}
@@ -40,5 +43,5 @@ export function CorporationViews({ corporation }: { corporation: Corporation }) 
 
 const styles = StyleSheet.create({
   view: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 6, paddingRight: space.xs },
-  third: { minWidth: '31%' },
+  third: { flexBasis: '31%' },
 });

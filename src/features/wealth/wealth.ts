@@ -11,7 +11,7 @@ export interface Wealth {
 
 export interface OwnerWealth extends Wealth {
   ownerId: number;
-  /** False while the wallet or the assets are missing from the total. */
+  /** False while the wallet, the assets or their first prices are missing from the total. */
   isWhole: boolean;
   /** Whether the assets were valued on the current price list. */
   isPriced: boolean;
