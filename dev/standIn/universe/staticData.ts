@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { groupBy, once, uniqBy } from 'es-toolkit';
 import type { ItemType, World } from '../world/types';
 import { bundled } from './bundled';
 
@@ -15,11 +15,20 @@ function overlay<Row>(
   };
 }
 
-export const { find: findType, all: allTypes } = overlay(
+export const { find: findType } = overlay(
   () => bundled().types,
   (world) => world.extraTypes,
   (type) => type.type_id
 );
+
+const bundledTypesByGroup = once(() =>
+  groupBy([...bundled().types.values()], (type) => type.group_id)
+);
+
+export function typesInGroup(world: World, groupId: number): ItemType[] {
+  const candidates = [...world.extraTypes, ...(bundledTypesByGroup()[groupId] ?? [])];
+  return uniqBy(candidates, (type) => type.type_id).filter((type) => type.group_id === groupId);
+}
 
 export const { find: findGroup, all: allGroups } = overlay(
   () => bundled().groups,

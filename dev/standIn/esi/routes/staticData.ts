@@ -2,7 +2,7 @@ import { bundled } from '../../universe/bundled';
 import {
   allGroups,
   allSystems,
-  allTypes,
+  typesInGroup,
   findGroup,
   findStation,
   findSystem,
@@ -23,7 +23,7 @@ function type({ world, id }: Call) {
 
 function group({ world, id }: Call) {
   const groupId = id('group_id');
-  const types = allTypes(world).filter((member) => member.group_id === groupId);
+  const types = typesInGroup(world, groupId);
   return {
     ...found(findGroup(world, groupId), 'Group not found'),
     published: types.some((member) => member.published),
