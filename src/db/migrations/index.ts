@@ -13,6 +13,7 @@ import { planets } from './012-planets';
 import { plans } from './013-plans';
 import { topUp } from './014-topUp';
 import { killmails } from './015-killmails';
+import { accounts } from './016-accounts';
 
 /** Run in this order. A released migration never changes: add the next number. */
 export const migrations = {
@@ -31,4 +32,5 @@ export const migrations = {
   '013-plans': plans,
   '014-topUp': topUp,
   '015-killmails': killmails,
+  '016-accounts': accounts,
 };

@@ -1,4 +1,5 @@
 import type { Kysely } from 'kysely';
+import type { AccountTables } from './accounts';
 import type { AssetTables } from './assets';
 import type { CharacterTables } from './character';
 import type { ContractTables } from './contracts';
@@ -31,7 +32,8 @@ export interface Tables
     PlanetTables,
     PlanTables,
     TopUpTables,
-    KillmailTables {}
+    KillmailTables,
+    AccountTables {}
 
 /** The database, or a transaction on it. */
 export type Db = Kysely<Tables>;
