@@ -1,1 +1,47 @@
-export const accounts = {};
+export const accounts = {
+  title: 'Accounts',
+  count: { one: '1 account', other: '%{count} accounts' },
+  explanation:
+    'The game does not say which characters share an account. Tick those that do, and Muster warns only when one of its training slots goes unused.',
+  ungrouped: 'Not on an account',
+  grouped: 'Your accounts',
+  group: { one: 'Make an account of 1', other: 'Make an account of %{count}' },
+  groupHint: 'Tick the characters of one account',
+  create: 'New account',
+  name: {
+    label: 'Account name',
+    numbered: 'Account %{number}',
+    hint: 'Any name will do. It need not be the one you log in with.',
+    missing: 'Give the account a name.',
+    tooLong: 'Use at most %{most} characters.',
+    taken: 'Another account has this name.',
+  },
+  rename: 'Rename %{name}',
+  members: 'Characters',
+  membersOf: 'Characters on %{name}',
+  noMembers: 'Nobody yet',
+  slots: 'Training slots',
+  slotsOf: 'training slots of %{name}',
+  slotUse: '%{training} of %{slots} in use',
+  resting: 'Resting: no training alerts',
+  delete: {
+    action: 'Delete %{name}',
+    title: 'Delete %{name}?',
+    message: 'Its characters stay on the Roster, and each warns of its own training again.',
+  },
+  account: 'Account',
+  none: 'None',
+  named: 'Account: %{name}',
+  manage: 'Manage accounts',
+  filter: { title: 'Show an account', all: 'All accounts' },
+  mutes: {
+    title: 'Muted alerts',
+    note: 'A muted alert stays out of the Agenda, the badges and notifications.',
+    nobody: 'Muted for nobody',
+    some: 'Muted for %{names}',
+    choose: 'Mute: %{kind}',
+    character: 'Account and alerts',
+    characterNote:
+      'An alert that is off stays out of the Agenda, the badge and notifications for this character.',
+  },
+};
