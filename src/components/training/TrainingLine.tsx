@@ -40,7 +40,7 @@ export function TrainingLine({ training, now }: { training: CharacterTraining; n
 }
 
 const styles = StyleSheet.create({
-  stopped: { minHeight: 35 },
+  stopped: { minHeight: 32, alignContent: 'center' },
   skill: { flex: 1 },
   // Fits the longest date, so that the meters are one length from row to row.
   end: { minWidth: 108 },

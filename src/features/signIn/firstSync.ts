@@ -19,7 +19,7 @@ export function firstSyncProgress({ statuses, sectionsLeft, sectionCount, canSyn
   const fraction =
     Math.max(0, Math.min(confirmed.length, sectionCount - sectionsLeft)) / sectionCount;
   if (!canSync) return { stage: 'waiting', fraction };
-  if (sectionsLeft === 0 && confirmed.length < statuses.length)
+  if (sectionsLeft === 0 && statuses.some(({ problem }) => problem))
     return { stage: 'partly', fraction };
   if (lastSyncAt(statuses, ROSTER_SECTION_IDS) === null) return { stage: 'essentials', fraction };
   return sectionsLeft > 0 ? { stage: 'rest', fraction } : { stage: 'done', fraction: 1 };
