@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
 import { sql, type Insertable, type RawBuilder, type Selectable } from 'kysely';
 import type { Db, Tables } from './tables';
 
@@ -8,19 +8,26 @@ type Column<T extends Table> = keyof Tables[T] & string;
 
 const ROWS_PER_STATEMENT = 2500;
 
-const columnList = (columns: string[], ...table: string[]) =>
-  sql.join(columns.map((column) => sql.id(...table, column)));
+export const columnList = (columns: readonly string[], prefix = '') =>
+  sql.raw(columns.map((column) => `${prefix}"${column.replaceAll('"', '""')}"`).join(', '));
 
 const columnsOf = (rows: readonly object[]) => Object.keys(rows[0] ?? {});
 
-// Rows cross to SQLite as one JSON text, which is many times faster than binding each value.
+/** Rows cross to SQLite as one JSON text, which is many times faster than binding each value. */
+export function selectFromJson(columnCount: number, rows: readonly unknown[][]) {
+  const cells = range(columnCount).map((index) => `cells ->> '$[${index}]'`);
+  // The offset keeps SQLite from merging the two selects, which would parse a row for every cell.
+  return sql`select ${sql.raw(cells.join(', '))} from (
+    select jsonb(value) as cells from json_each(${JSON.stringify(rows)}) limit -1 offset 0
+  ) where true`;
+}
+
 async function writeRows(db: Db, table: Table, rows: readonly object[], tail: RawBuilder<unknown>) {
   const columns = columnsOf(rows);
-  const cells = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(', '));
   for (const batch of chunk(rows as Record<string, unknown>[], ROWS_PER_STATEMENT)) {
-    const json = JSON.stringify(batch.map((row) => columns.map((column) => row[column])));
+    const cells = batch.map((row) => columns.map((column) => row[column]));
     await sql`insert into ${sql.table(table)} (${columnList(columns)})
-      select ${cells} from json_each(${json}) where true ${tail}`.execute(db);
+      ${selectFromJson(columns.length, cells)} ${tail}`.execute(db);
   }
 }
 
@@ -39,7 +46,7 @@ export async function upsertRows<T extends Table>(
   const others = columnsOf(rows).filter((column) => !key.includes(column as Column<T>));
   if (others.length === 0) return insertRows(db, table, rows);
   const held = sql`(${columnList(others)})`;
-  const given = sql`(${columnList(others, 'excluded')})`;
+  const given = sql`(${columnList(others, 'excluded.')})`;
   const update = sql`do update set ${held} = ${given} where ${held} is not ${given}`;
   await writeRows(db, table, rows, sql`on conflict (${columnList(key)}) ${update}`);
 }

@@ -1,6 +1,7 @@
 import { TYPE } from '@/features/gameData/ids';
+import { ASSET_SAFETY_ID } from '@/features/ids';
 
-const NOT_GOODS = [TYPE.office, TYPE.assetSafetyWrap, TYPE.alliance];
+const isGoods = (item) => item.type_id !== TYPE.office && item.location_id !== ASSET_SAFETY_ID;
 
 const sorted = (values) => values.map(String).sort();
 
@@ -12,7 +13,7 @@ export const WHOLE = {
   assets: {
     inWorld: ({ assets, ship }) =>
       assets
-        .filter((item) => item.item_id !== ship?.ship_item_id && !NOT_GOODS.includes(item.type_id))
+        .filter((item) => item.item_id !== ship?.ship_item_id && isGoods(item))
         .map((item) => item.item_id),
     stored: `select itemId as value from assets
       join hangars on hangars.id = hangarId join inventories on inventories.id = inventoryId

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Bundle, BundleTable, Edition, PackedTable } from '@/features/gameData/bundle';
 import bundledEdition from '~/assets/gameData/edition.json';
-import { idList } from '../bulk';
+import { columnList, idList, selectFromJson } from '../bulk';
 import type { Db } from '../tables';
 import { releaseTypeReplies } from './typeReplies';
 
@@ -18,14 +18,8 @@ const bundled: GameDataSource = {
 
 async function writeTable(db: Db, table: BundleTable, { columns, rows }: PackedTable) {
   if (rows.length === 0) return;
-  const names = sql.join(columns.map((column) => sql.id(column)));
-  const cells = sql.raw(columns.map((_, index) => `cells ->> '$[${index}]'`).join(', '));
-  // As JSONB, a row is parsed once however many cells are read from it.
-  await sql`insert or replace into ${sql.table(table)} (${names})
-    with given as materialized (
-      select jsonb(value) as cells from json_each(${JSON.stringify(rows)})
-    )
-    select ${cells} from given`.execute(db);
+  await sql`insert or replace into ${sql.table(table)} (${columnList(columns)})
+    ${selectFromJson(columns.length, rows)}`.execute(db);
 }
 
 // Replacing rows by key would leave behind a requirement or a bonus that a type has lost.

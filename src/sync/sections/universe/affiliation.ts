@@ -21,7 +21,7 @@ const row = z
 export const affiliation = choreOf({
   id: 'affiliation',
   label: 'sync.sections.affiliation',
-  tier: 'details',
+  tier: 'deadlines',
   calls: [route],
   watches: ['owners'],
   async run(job) {

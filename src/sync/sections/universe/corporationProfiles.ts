@@ -25,7 +25,7 @@ const profile = resourceOf({
 export const corporationProfiles = choreOf({
   id: 'corporationProfiles',
   label: 'sync.sections.corporationProfiles',
-  tier: 'details',
+  tier: 'deadlines',
   calls: Object.values(profile.routes),
   watches: ['affiliations'],
   async run(job) {
