@@ -1,1 +1,47 @@
-export const coaching = {};
+export const coaching = {
+  views: { skills: 'Skills', ready: 'Who is ready', faster: 'Train it faster' },
+  ready: { label: 'By time left', isReady: 'Ready' },
+  remap: {
+    title: 'Best remap',
+    timeNow: 'Time now',
+    timeAfter: 'After a remap',
+    saved: 'Time saved',
+    beforeImplants: 'Before implants',
+    alreadyBest: 'No remap trains this plan faster.',
+    change: '%{attribute}: from %{from} to %{to}',
+    available: 'A remap is available now',
+    availableIn: 'The next remap is %{when}',
+    booster: 'Both times leave out a booster of +%{points}, which will wear off.',
+    mismatch:
+      'The attributes and implants that the game reports do not add up, so the time saved is an estimate.',
+    needsImplants: 'The best remap shows once the implants of %{name} have synced.',
+  },
+  injectors: {
+    title: 'Finish it now',
+    unallocated: 'Unallocated points',
+    free: 'Already yours',
+    large: { one: '1 Large Skill Injector', other: '%{amount} Large Skill Injectors' },
+    small: { one: '1 Small Skill Injector', other: '%{amount} Small Skill Injectors' },
+    noPrice: 'No price yet',
+    note: 'The plan needs %{needed}. An injector gives less as a character’s points rise. Prices are market averages.',
+  },
+  farms: {
+    queues: 'Queues',
+    title: 'Skill farms',
+    choose: 'Choose farms',
+    farms: 'Farms',
+    readyLabel: 'Extractions ready',
+    nextLabel: 'Next extraction',
+    ready: '%{amount} ready',
+    next: 'Next: %{when}',
+    queueTooShort: 'The queue ends before the next',
+    notTraining: 'Not training',
+    toGo: '%{points} to go',
+    note: 'An extraction takes %{each} and must leave %{floor}. Unallocated points do not count.',
+    none: {
+      title: 'No skill farms yet',
+      message:
+        'Mark the characters whose skill points you extract, to see how many extractions are ready and when the next one is.',
+    },
+  },
+};

@@ -1,1 +1,66 @@
-export const planImport = {};
+export const planImport = {
+  title: 'Import a Plan',
+  action: 'Import',
+  subtitle: 'Nothing is kept until you save',
+  box: 'Skill plan or fitting',
+  example: 'Gunnery V\nDrones 4\n\nor\n\n[Rifter, Tackle]',
+  paste: 'Paste',
+  nothingToPaste: 'There is no text to paste.',
+  chooseFile: 'Choose file',
+  otherFile: 'Choose another file',
+  dropFile: 'Remove %{name}',
+  save: 'Save plan',
+  untitled: 'Imported plan',
+  fitName: '%{hull}: %{name}',
+  formats: {
+    title: 'What you can import',
+    plan: {
+      title: 'A skill plan',
+      detail: 'From the game or a web page, one skill and level a line',
+    },
+    fitting: {
+      title: 'A fitting',
+      detail: 'Copied from the game or Pyfa. It becomes the skills it needs',
+    },
+    evemon: { title: 'An EVEMon plan', detail: 'An .xml or .emp file' },
+  },
+  refusals: {
+    tooLarge:
+      'This is over the limit of %{megabytes} MB, packed or unpacked. No plan or fitting is that large.',
+    tooManyEntries: 'This has far more entries than the game has skill levels.',
+    notText:
+      'This is not plain text. Save it as UTF-8 text, or copy its lines and paste them here.',
+    damaged: 'This plan is damaged or cut short. Export it again.',
+    notAPlan: 'This XML is not a single EVEMon plan. In EVEMon, open the plan and export it.',
+    unopened: 'This could not be read. Try again.',
+  },
+  nothingFound: 'There is nothing to train in this.',
+  figures: { levels: 'Skill levels', added: 'Prerequisites', unread: 'Lines not read' },
+  sections: {
+    unread: 'Not read',
+    items: 'Fitting',
+    skills: 'Skills read',
+    prerequisites: 'Prerequisites added',
+  },
+  line: 'Line %{number}',
+  needsNoSkill: 'Needs no skill',
+  reasons: {
+    notASkill: 'Not a skill and a level',
+    unknownSkill: 'No such skill is known',
+    noLevel: 'The level is missing',
+    levelZero: 'Level 0 leaves nothing to train',
+    badLevel: 'Levels run from 1 to 5',
+    unknownHull: 'No such ship is known',
+    unknownItem: 'No such item or skill is known',
+    outsideFitting: 'An item counts only under a line like [Ship, name]',
+    pastLastLine: 'Nothing was read from here on: the limit is %{lines} lines',
+  },
+  export: {
+    action: 'Copy for the game',
+    copied: 'Copied. Paste it into the game’s skill queue.',
+    hint: 'The game takes %{lines} lines at a time. Paste the parts in order.',
+    part: 'Part %{number}',
+    partDetail: 'from %{first}',
+    partCopied: 'Copied',
+  },
+};
