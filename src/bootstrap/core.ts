@@ -5,6 +5,7 @@ import { openDatabase } from '@/db/openDatabase';
 import { listCharacterIds, markSignedOut } from '@/db/roster';
 import { openSettingsStore } from '@/stores/settings';
 import { createSyncProgressStore } from '@/stores/syncProgress';
+import { createReminders } from '@/sync/notifications/reminders';
 import { createScheduler } from '@/sync/scheduler';
 import { sections } from '@/sync/sections';
 import { keepWealthHistory } from '@/sync/sections/wealth/history';
@@ -45,5 +46,10 @@ export async function openCore(services: Services) {
   api.logins.forgetAllBut(await listCharacterIds(db)).catch(noop);
 
   const signIn = createSignIn(services, api, db, sync);
-  return { services, api, db, onWritten, settings, progress, sync, signIn };
+  const { clock, notifier, presence } = services;
+  const reminders = createReminders(
+    { db: syncDb, clock, notifier, settings },
+    { presence, progress, onWritten }
+  );
+  return { services, api, db, onWritten, settings, progress, sync, signIn, reminders };
 }
