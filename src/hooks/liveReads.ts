@@ -27,6 +27,7 @@ function createLiveReads({ db, onWritten, progress, services: { clock } }: Core)
   const tablesByRead: Set<string>[] = [];
   const written = new Set<string>();
   let isFollowing = false;
+  let rerunning = Promise.resolve();
 
   const track = memoize((_read: unknown) => {
     const tables = new Set<string>();
@@ -41,9 +42,7 @@ function createLiveReads({ db, onWritten, progress, services: { clock } }: Core)
     return { readId: tablesByRead.push(tables) - 1, trackedDb };
   });
 
-  async function catchUp() {
-    const tables = [...written];
-    written.clear();
+  async function rerunReadsOf(tables: string[]) {
     const predicate = ({ queryKey: [readId] }: Query) => {
       const used = tablesByRead[Number(readId)];
       return !!used && tables.some((table) => used.has(table) || TOUCH_EVERYTHING.includes(table));
@@ -51,6 +50,13 @@ function createLiveReads({ db, onWritten, progress, services: { clock } }: Core)
     // A read under way may have begun before the write.
     await queryClient.cancelQueries({ predicate });
     await queryClient.invalidateQueries({ predicate });
+  }
+
+  /** Resolves once the screens have read everything written so far. */
+  function catchUp() {
+    if (written.size > 0) rerunning = rerunReadsOf([...written]);
+    written.clear();
+    return rerunning;
   }
 
   async function followWrites() {

@@ -72,12 +72,15 @@ export function createScheduler(
     const plan = await planRound(db, sections, scope);
     if (!mayRun()) return;
     if (!onlyWaking && !scope.ownerIds && !scope.sectionIds) hasDroppedWork = false;
-    const started = plan.map(({ owner, section, status }) => {
-      if (onlyWaking && !status.wakesWhenDue) return;
-      if (isDue(status, clock.now())) return tasks.add(owner, section);
-      if (status.wakesWhenDue) alarm.ringBy(status.dueAt);
-    });
-    await Promise.all(started);
+    const awaited = [];
+    for (const { owner, section, status } of plan) {
+      if (onlyWaking && !status.wakesWhenDue) continue;
+      if (isDue(status, clock.now())) {
+        const done = tasks.add(owner, section);
+        if (section.tier !== 'idle') awaited.push(done);
+      } else if (status.wakesWhenDue) alarm.ringBy(status.dueAt);
+    }
+    await Promise.all(awaited);
     liftSpentHold();
   }
 
@@ -90,7 +93,7 @@ export function createScheduler(
   }
 
   return {
-    /** Syncs whatever is due within the scope. Failures go to the sections' statuses. */
+    /** Syncs what is due in the scope, not waiting for idle work. Failures go to the statuses. */
     refresh: (scope: RoundScope = {}) => round(scope),
 
     /** Resolves once nothing is running, chores included. Retries may still be waiting. */
