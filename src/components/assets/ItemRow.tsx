@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { AssetRow } from '@/db/assets/rows';
-import { itemCountLabel, quantityLabel, stowageLabel } from '@/features/assets/wording';
-import { formatCompact, joinFacts } from '@/features/format';
+import { itemCountLabel, stowageLabel } from '@/features/assets/wording';
+import { formatCompact, formatQuantity, joinFacts } from '@/features/format';
 import { partyLabel, typeLabel } from '@/features/names';
 import { t } from '@/i18n';
 import { Portrait, TypeIcon } from '../game';
@@ -28,7 +28,7 @@ export function ItemRow({ item, seenAs, ownerIn, isSelected, onPress }: ItemRowP
       title={
         <>
           {item.ownName || type}
-          {item.quantity !== 1 && <Toned tone="soft"> {quantityLabel(item.quantity)}</Toned>}
+          {item.quantity !== 1 && <Toned tone="soft"> {formatQuantity(item.quantity)}</Toned>}
         </>
       }
       subtitle={joinFacts(

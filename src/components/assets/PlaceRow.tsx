@@ -1,6 +1,6 @@
 import type { AssetPlace } from '@/db/assets/places';
-import { itemCountLabel, matchCountLabel, quantityLabel } from '@/features/assets/wording';
-import { formatCompact } from '@/features/format';
+import { itemCountLabel, matchCountLabel } from '@/features/assets/wording';
+import { formatCompact, formatQuantity } from '@/features/format';
 import { PlaceName } from '../game';
 import { ListRow } from '../ui';
 
@@ -19,7 +19,7 @@ export function PlaceRow({ place, isOpen, onPress }: PlaceRowProps) {
       subtitle={isSearch ? matchCountLabel(itemCount) : itemCountLabel(itemCount)}
       value={formatCompact(place.value)}
       valueTone={place.value > 0 ? 'isk' : undefined}
-      subValue={isSearch && quantity > itemCount ? quantityLabel(quantity) : null}
+      subValue={isSearch && quantity > itemCount ? formatQuantity(quantity) : null}
       isExpanded={isOpen}
       onPress={onPress}
       testID="asset-place"

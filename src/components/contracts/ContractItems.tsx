@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { TypeIcon } from '@/components/game';
 import { ListRow, Notice, RowGroup, SectionLabel, Skeleton } from '@/components/ui';
 import type { ContractItem, ListedContract } from '@/db/contracts';
-import { formatCompact, formatCompactIsk, formatCount, joinFacts } from '@/features/format';
+import { formatCompact, formatCompactIsk, formatQuantity, joinFacts } from '@/features/format';
 import { typeLabel } from '@/features/names';
 import { useContractItems, type ContractItemsRead } from '@/hooks/contracts';
 import { t } from '@/i18n';
@@ -51,7 +51,7 @@ function ItemGroup({ label, items }: { label: string; items: ContractItem[] }) {
           }
           title={typeLabel(item.typeName)}
           subtitle={joinFacts(
-            t('contracts.items.quantity', { quantity: formatCount(item.quantity) }),
+            formatQuantity(item.quantity),
             item.isCopy === 1 && t('contracts.items.copy')
           )}
           value={item.value > 0 ? formatCompact(item.value) : null}

@@ -1,8 +1,14 @@
 import { useState } from 'react';
 import { OwnerChip, ReadState } from '@/components/shell';
-import { ChipRow, EmptyState, GroupedList, NoMatches, Segmented } from '@/components/ui';
-import { ChipChoice } from '@/components/ui/ChipChoice';
-import { SearchAndChips } from '@/components/ui/SearchAndChips';
+import {
+  ChipChoice,
+  ChipRow,
+  EmptyState,
+  FilterBar,
+  GroupedList,
+  NoMatches,
+  Segmented,
+} from '@/components/ui';
 import type { ListedJob } from '@/db/industry';
 import { activityIdsOf, SLOT_KINDS, type SlotKind } from '@/features/industry/activities';
 import { JOB_STATES, jobStateOf } from '@/features/industry/jobs';
@@ -60,10 +66,7 @@ export function IndustryList() {
             onChange={setView}
           />
           {showsJobs ? (
-            <SearchAndChips
-              value={search}
-              onChangeText={setSearch}
-              placeholder={t('industry.search')}>
+            <FilterBar value={search} onChangeText={setSearch} placeholder={t('industry.search')}>
               <OwnerChip />
               <ChipChoice
                 options={SLOT_KINDS.map((value) => ({
@@ -73,7 +76,7 @@ export function IndustryList() {
                 value={kind}
                 onChange={setKind}
               />
-            </SearchAndChips>
+            </FilterBar>
           ) : (
             <ChipRow>
               <OwnerChip />

@@ -1,4 +1,4 @@
-import { formatCount, joinFacts } from '@/features/format';
+import { formatCount, formatQuantity, joinFacts } from '@/features/format';
 import type { WreckLine } from '@/features/killmails/wreck';
 import { typeLabel } from '@/features/names';
 import { t } from '@/i18n';
@@ -22,7 +22,7 @@ export function WreckRow({ line }: { line: WreckLine }) {
       title={typeLabel(line.name)}
       titleTone={isInside ? 'soft' : undefined}
       subtitle={joinFacts(
-        quantity > 1 && t('killmails.quantity', { quantity: formatCount(quantity) }),
+        quantity > 1 && formatQuantity(quantity),
         isCopy && t('killmails.blueprintCopy')
       )}
       value={value === null ? t('common.noValue') : formatCount(value)}

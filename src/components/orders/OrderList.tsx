@@ -1,8 +1,14 @@
 import { useState } from 'react';
 import { OwnerChip, ReadState } from '@/components/shell';
-import { ChipRow, EmptyState, GroupedList, NoMatches, Segmented } from '@/components/ui';
-import { ChipChoice } from '@/components/ui/ChipChoice';
-import { FilterBar } from '@/components/ui/FilterBar';
+import {
+  ChipChoice,
+  ChipRow,
+  EmptyState,
+  FilterBar,
+  GroupedList,
+  NoMatches,
+  Segmented,
+} from '@/components/ui';
 import type { ListedOrder, OrderFilter } from '@/db/orders';
 import { formatCount } from '@/features/format';
 import type { OrderSlots } from '@/features/orders/slots';

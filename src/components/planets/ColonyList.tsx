@@ -1,7 +1,13 @@
 import { useState } from 'react';
 import { OwnerChip, ReadState } from '@/components/shell';
-import { EmptyState, GroupedList, NoMatches, Sheet, useDisclosure } from '@/components/ui';
-import { SearchAndChips } from '@/components/ui/SearchAndChips';
+import {
+  EmptyState,
+  FilterBar,
+  GroupedList,
+  NoMatches,
+  Sheet,
+  useDisclosure,
+} from '@/components/ui';
 import { COLONY_STATES, colonyStateOf, type Colony } from '@/features/planets/colony';
 import { planetLabel } from '@/features/planets/wording';
 import { useOwnerScope } from '@/hooks/ownerScope';
@@ -37,12 +43,9 @@ export function ColonyList() {
         header={
           <>
             <ColonyFigures totals={totals} now={now} />
-            <SearchAndChips
-              value={search}
-              onChangeText={setSearch}
-              placeholder={t('planets.search')}>
+            <FilterBar value={search} onChangeText={setSearch} placeholder={t('planets.search')}>
               <OwnerChip charactersOnly />
-            </SearchAndChips>
+            </FilterBar>
           </>
         }
         sections={COLONY_STATES.map((state) => ({

@@ -10,8 +10,7 @@ import { levelsUpTo, type Steps } from '@/features/skills/steps';
 import type { Trainee } from '@/features/skills/trainee';
 import { MAX_LEVEL } from '@/features/training/skillPoints';
 import { t } from '@/i18n';
-import { ListRow, Pill, RowGroup } from '../ui';
-import { SteadySheet } from '../ui/SteadySheet';
+import { ListRow, Pill, RowGroup, Sheet } from '../ui';
 
 interface LevelSheetProps {
   isOpen: boolean;
@@ -59,8 +58,8 @@ export function LevelSheet(props: LevelSheetProps) {
   }
 
   return (
-    <SteadySheet isOpen={isOpen} onClose={onClose} title={t('plans.add.chooseLevel')}>
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('plans.add.chooseLevel')}>
       <RowGroup>{levelsUpTo({ skillId: skill.id, level: MAX_LEVEL }).map(renderLevel)}</RowGroup>
-    </SteadySheet>
+    </Sheet>
   );
 }

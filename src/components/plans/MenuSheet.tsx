@@ -1,5 +1,4 @@
-import { ListRow, RowGroup, type IconName } from '../ui';
-import { SteadySheet } from '../ui/SteadySheet';
+import { ListRow, RowGroup, Sheet, type IconName } from '../ui';
 
 export interface MenuItem {
   /** Needed where two labels can be the same. */
@@ -37,8 +36,8 @@ export function MenuSheet({ items, ...sheet }: MenuSheetProps) {
   }
 
   return (
-    <SteadySheet {...sheet}>
+    <Sheet {...sheet}>
       <RowGroup>{items.map(renderItem)}</RowGroup>
-    </SteadySheet>
+    </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { formatCount } from '@/features/format';
+import { formatQuantity } from '@/features/format';
 import { partyLabel } from '@/features/names';
 import { useHullPlaces } from '@/hooks/ships';
 import { t } from '@/i18n';
@@ -21,7 +21,7 @@ export function HullPlaces({ typeId }: { typeId: number }) {
           leading={<Portrait id={place.ownerId} />}
           title={partyLabel(place.ownerName)}
           subtitle={<PlaceName place={place} />}
-          value={t('ships.quantity', { quantity: formatCount(place.quantity) })}
+          value={formatQuantity(place.quantity)}
         />
       ))}
       {isCut && (

@@ -1,3 +1,4 @@
+import { formatQuantity } from '@/features/format';
 import type { BrowsedHull } from '@/features/ships/browse';
 import { describeHull, levelsToPlan } from '@/features/ships/hull';
 import type { SkillCatalogue } from '@/features/skills/catalogue';
@@ -28,7 +29,11 @@ function HullShowcase({ hull, readiness, owned }: BrowsedHull) {
         </>
       )}
       {owned > 0 && (
-        <Pill tone="accent" icon="cube-outline" label={t('ships.ownedCount', { count: owned })} />
+        <Pill
+          tone="accent"
+          icon="cube-outline"
+          label={t('ships.ownedCount', { count: owned, quantity: formatQuantity(owned) })}
+        />
       )}
     </Showcase>
   );

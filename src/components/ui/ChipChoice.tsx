@@ -7,7 +7,7 @@ interface ChipChoiceProps<Value extends OptionValue> {
   onChange: (value: Value | null) => void;
 }
 
-/** Chips for a `ChipRow`, of which at most one is on. Pressing that one turns it off. */
+/** Chips for a `FilterBar` or `ChipRow`, at most one of them on. Pressing it turns it off. */
 export function ChipChoice<Value extends OptionValue>({
   options,
   value,

@@ -2,15 +2,16 @@ import type { ComponentProps, PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChipRow } from './ChipRow';
 import { SearchField } from './SearchField';
-import { HStack } from './Stacks';
+import { HStack, VStack } from './Stacks';
 import { useLayout } from './useLayout';
 
-/** A search field and its filter chips, which share a line where there is room. */
+/** A list's search over its filter chips, or beside them where the window has room. */
 export function FilterBar({
   children,
   ...search
 }: PropsWithChildren<ComponentProps<typeof SearchField>>) {
-  if (useLayout().isSplit) {
+  const { isSplit, isShort } = useLayout();
+  if (isSplit || isShort) {
     return (
       <HStack wraps>
         <View style={styles.search}>
@@ -21,10 +22,10 @@ export function FilterBar({
     );
   }
   return (
-    <>
+    <VStack>
       <SearchField {...search} />
       <ChipRow>{children}</ChipRow>
-    </>
+    </VStack>
   );
 }
 

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { matchesSearch } from '@/features/search';
 import type { IconName } from './Icon';
@@ -19,9 +20,13 @@ export interface RichOption<Value extends OptionValue> extends Option<Value> {
 /** A longer list of options gets a search field. */
 export const MOST_OPTIONS_UNSEARCHED = 10;
 
+/** Those that match by their label alone come first. */
 export function matchingOptions<Value extends OptionValue>(
   options: readonly RichOption<Value>[],
   search: string
 ) {
-  return options.filter(({ label, detail = '' }) => matchesSearch(`${label} ${detail}`, search));
+  const matches = options.filter(({ label, detail = '' }) =>
+    matchesSearch(`${label} ${detail}`, search)
+  );
+  return partition(matches, ({ label }) => matchesSearch(label, search)).flat();
 }

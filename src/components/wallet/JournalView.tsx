@@ -1,7 +1,5 @@
 import { useState } from 'react';
-import { GroupedList } from '@/components/ui';
-import { ChipChoice } from '@/components/ui/ChipChoice';
-import { FilterBar } from '@/components/ui/FilterBar';
+import { ChipChoice, FilterBar, GroupedList } from '@/components/ui';
 import type { Flow } from '@/features/wallet/journal';
 import { useNow } from '@/hooks/useNow';
 import { useJournal } from '@/hooks/wallet';

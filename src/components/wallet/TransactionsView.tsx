@@ -1,7 +1,5 @@
 import { useState } from 'react';
-import { GroupedList } from '@/components/ui';
-import { ChipChoice } from '@/components/ui/ChipChoice';
-import { FilterBar } from '@/components/ui/FilterBar';
+import { ChipChoice, FilterBar, GroupedList } from '@/components/ui';
 import type { TransactionFilter } from '@/db/wallet/transactions';
 import { useNow } from '@/hooks/useNow';
 import { useTransactions } from '@/hooks/wallet';

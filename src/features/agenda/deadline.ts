@@ -1,4 +1,4 @@
-import { formatCount } from '../format';
+import { formatQuantity } from '../format';
 import { contractTitle } from '../contracts/wording';
 import { typeLabel } from '../names';
 import type { NamedPlanet } from '../planets/colony';
@@ -75,7 +75,7 @@ export function deadlinesOf({ roster, jobs, extractors, orders, contracts }: Dea
       id: jobId,
       ownerId: characterIds.has(installerId) ? installerId : ownerId,
       at: endsAt,
-      subject: runs > 1 ? `${typeLabel(typeName)} ×${formatCount(runs)}` : typeLabel(typeName),
+      subject: runs > 1 ? `${typeLabel(typeName)} ${formatQuantity(runs)}` : typeLabel(typeName),
     })),
     ...extractors.map((extractor): Deadline => ({
       topic: 'extractor',

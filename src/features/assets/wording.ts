@@ -9,9 +9,6 @@ export const itemCountLabel = (count: number) =>
 export const matchCountLabel = (count: number) =>
   t('assets.matchCount', { count, formatted: formatCount(count) });
 
-export const quantityLabel = (quantity: number) =>
-  t('assets.quantity', { quantity: formatCount(quantity) });
-
 interface Stowage {
   flag: string;
   holderFlag: string | null;

@@ -35,6 +35,11 @@ export function formatCount(value: number, options?: SignOption): string {
   return digits(value, 0, options);
 }
 
+/** `×1,200` */
+export function formatQuantity(quantity: number): string {
+  return `×${formatCount(quantity)}`;
+}
+
 /** `12.48B`, `846.2M`, `5.0K`, `950` */
 export function formatCompact(value: number, options?: SignOption): string {
   const step = COMPACT_STEPS.find(

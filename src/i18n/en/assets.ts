@@ -14,7 +14,6 @@ export const assets = {
   },
   itemCount: { one: '1 item', other: '%{formatted} items' },
   matchCount: { one: '1 match', other: '%{formatted} matches' },
-  quantity: '×%{quantity}',
   inside: 'In %{holder}',
   namedHolder: '%{name} (%{type})',
   ofWhichInside: 'Includes %{items} inside, worth %{value}',

@@ -64,7 +64,6 @@ export const contracts = {
     title: 'Items',
     included: 'Items offered',
     wanted: 'Items asked for',
-    quantity: '× %{quantity}',
     copy: 'Blueprint copy',
     estimate: 'About %{value}',
     sealed: 'A courier’s package is sealed, so the game does not list what is inside.',

@@ -47,7 +47,6 @@ export const killmails = {
   topDamage: 'Top damage',
   damageTaken: 'damage taken',
   fates: { dropped: 'Dropped', destroyed: 'Destroyed' },
-  quantity: '×%{quantity}',
   blueprintCopy: 'Blueprint copy',
   nothingAboard: 'Nothing was fitted or carried.',
   copyFit: 'Copy fit',

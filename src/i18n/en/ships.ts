@@ -7,8 +7,7 @@ export const ships = {
   noCharacter: 'Add a character to see which of these they can fly.',
   nearestFirst: 'Nearest first',
   owned: 'Owned',
-  ownedCount: { one: 'Owned', other: 'Owned ×%{count}' },
-  quantity: '×%{quantity}',
+  ownedCount: { one: 'Owned', other: 'Owned %{quantity}' },
   classes: {
     title: 'Hull class',
     any: 'Class',
