@@ -1,11 +1,20 @@
+import { sum } from 'es-toolkit';
 import { usePathname } from 'expo-router';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { palette, radius, space } from '@/design/tokens';
+import { useAlertCounts } from '@/hooks/alerts';
 import { t } from '@/i18n';
-import { AppText, Icon, Tappable } from '../ui';
+import { AppText, CountBadge, Icon, Tappable } from '../ui';
 import { destinationAt, DESTINATIONS, goTo, type Destination } from './destinations';
 import { DrawerHeader } from './DrawerHeader';
+
+function WaitingBadge() {
+  const count = sum([...useAlertCounts().values()]);
+  return (
+    <CountBadge count={count} label={t('agenda.waitingCount', { count })} testID="agenda-badge" />
+  );
+}
 
 export function DrawerMenu({ onLeave }: { onLeave(): void }) {
   const path = usePathname();
@@ -28,6 +37,7 @@ export function DrawerMenu({ onLeave }: { onLeave(): void }) {
         <AppText variant="label" tone={tone} style={styles.label}>
           {t(`shell.destinations.${name}`)}
         </AppText>
+        {name === 'agenda' && <WaitingBadge />}
       </Tappable>
     );
   }

@@ -1,9 +1,11 @@
+import { difference, isSubset, union, xor } from 'es-toolkit';
 import type { Owner, OwnerIds } from '@/features/owners';
 import { useOwnerScope } from '@/hooks/ownerScope';
 import { useOwners } from '@/hooks/roster';
 import { t } from '@/i18n';
+import { useAccountOptions } from '../accounts/useAccountOptions';
 import { Portrait } from '../game';
-import { Button, ChoiceSheet, FilterChip, useDisclosure } from '../ui';
+import { Button, ChoiceSheet, FilterChip, Thumbnail, useDisclosure } from '../ui';
 
 function choiceLabel(ownerIds: OwnerIds, owners: ReadonlyMap<number, Owner>) {
   const [firstId, ...otherIds] = ownerIds ?? [];
@@ -16,13 +18,34 @@ function choiceLabel(ownerIds: OwnerIds, owners: ReadonlyMap<number, Owner>) {
 export function OwnerChip({ charactersOnly }: { charactersOnly?: boolean }) {
   const { ownerIds, narrowTo } = useOwnerScope();
   const owners = useOwners();
+  const accounts = useAccountOptions().filter(({ memberIds }) => memberIds.length > 0);
   const [sheet, openSheet] = useDisclosure();
   if (!narrowTo) return null;
 
-  const choice = choiceLabel(ownerIds, owners);
-  const options = [...owners.values()]
-    .filter(({ kind }) => kind === 'character' || !charactersOnly)
-    .map(({ id, name }) => ({ value: id, label: name, leading: <Portrait id={id} /> }));
+  const chosenIds = ownerIds ?? [];
+  const wholeAccount = accounts.find(({ memberIds }) => xor(memberIds, chosenIds).length === 0);
+  const choice = wholeAccount?.label ?? choiceLabel(ownerIds, owners);
+  const options = [
+    ...accounts.map((account) => ({ ...account, leading: <Thumbnail icon="account-multiple" /> })),
+    ...[...owners.values()]
+      .filter(({ kind }) => kind === 'character' || !charactersOnly)
+      .map(({ id, name }) => ({
+        value: String(id),
+        label: name,
+        leading: <Portrait id={id} />,
+        memberIds: [id],
+      })),
+  ];
+  const ticked = options
+    .filter(({ memberIds }) => isSubset(chosenIds, memberIds))
+    .map(({ value }) => value);
+
+  function tick(values: string[]) {
+    const toggled = options.find(({ value }) => values.includes(value) !== ticked.includes(value));
+    if (!toggled) return;
+    const combine = values.includes(toggled.value) ? union : difference;
+    narrowTo?.(combine(chosenIds, toggled.memberIds));
+  }
 
   function showEveryone() {
     narrowTo?.(null);
@@ -49,8 +72,8 @@ export function OwnerChip({ charactersOnly }: { charactersOnly?: boolean }) {
           <Button label={t('shell.owners.showAll')} isDisabled={!ownerIds} onPress={showEveryone} />
         }
         options={options}
-        value={ownerIds ?? []}
-        onChange={narrowTo}
+        value={ticked}
+        onChange={tick}
       />
     </>
   );

@@ -1,7 +1,9 @@
 import { t } from '@/i18n';
+import { formatList } from '../format';
+import type { RosterCharacter } from '../roster/character';
 
-/** The game gives an account three characters, and each can be given a slot to train in. */
-export const MOST_TRAINING_SLOTS = 3;
+/** Each of them can be given a slot to train in. */
+export const CHARACTERS_PER_ACCOUNT = 3;
 export const LONGEST_ACCOUNT_NAME = 40;
 
 export interface Account {
@@ -14,6 +16,14 @@ export interface Account {
 
 export const accountOf = (accounts: readonly Account[], characterId: number) =>
   accounts.find(({ memberIds }) => memberIds.includes(characterId));
+
+export const membersOf = ({ memberIds }: Account, roster: readonly RosterCharacter[]) =>
+  roster.filter(({ id }) => memberIds.includes(id));
+
+export function memberList(account: Account, roster: readonly RosterCharacter[]): string {
+  const names = membersOf(account, roster).map(({ name }) => name);
+  return formatList(names, CHARACTERS_PER_ACCOUNT) || t('accounts.noMembers');
+}
 
 export function accountNameProblem(name: string, others: readonly Pick<Account, 'name'>[]) {
   if (name === '') return t('accounts.name.missing');

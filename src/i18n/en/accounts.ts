@@ -1,12 +1,11 @@
 export const accounts = {
   title: 'Accounts',
-  count: { one: '1 account', other: '%{count} accounts' },
   explanation:
     'The game does not say which characters share an account. Tick those that do, and Muster warns only when one of its training slots goes unused.',
   ungrouped: 'Not on an account',
   grouped: 'Your accounts',
   group: { one: 'Make an account of 1', other: 'Make an account of %{count}' },
-  groupHint: 'Tick the characters of one account',
+  groupHint: 'Make an account',
   create: 'New account',
   name: {
     label: 'Account name',
@@ -21,11 +20,15 @@ export const accounts = {
   membersOf: 'Characters on %{name}',
   noMembers: 'Nobody yet',
   slots: 'Training slots',
-  slotsOf: 'training slots of %{name}',
-  slotUse: '%{training} of %{slots} in use',
-  resting: 'Resting: no training alerts',
+  slotsHint: 'How many can train at once',
+  slotUse: '%{training} of %{slots}',
+  training: 'training',
+  trainingSkill: 'Training %{skill}',
+  notTraining: 'Not training',
+  resting: 'Resting',
+  restingHint: 'Resting: no training alerts',
   delete: {
-    action: 'Delete %{name}',
+    action: 'Delete account',
     title: 'Delete %{name}?',
     message: 'Its characters stay on the Roster, and each warns of its own training again.',
   },
