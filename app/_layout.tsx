@@ -1,3 +1,4 @@
+import { NotificationTaps } from '@/components/notifications/NotificationTaps';
 import { DrawerLayout } from '@/components/shell/DrawerLayout';
 import { SignInProvider } from '@/components/signIn/SignInProvider';
 
@@ -5,6 +6,7 @@ export default function RootLayout() {
   return (
     <SignInProvider>
       <DrawerLayout />
+      <NotificationTaps />
     </SignInProvider>
   );
 }

@@ -7,6 +7,7 @@ const answer = stored<'granted' | 'denied'>('system.permissionAnswer', 'granted'
 const channels = stored<readonly { id: string; name: string }[]>('system.channels', []);
 const scheduled = stored<LocalNotification[]>('system.notifications', []);
 const settingsVisits = stored('system.settingsVisits', 0);
+const launchLink = stored<string | null>('system.launchLink', null);
 
 const tapListeners = new Set<(link: string) => void>();
 const isPending = ({ at }: LocalNotification) => at > Date.now();
@@ -28,9 +29,21 @@ export const notifier: Notifier = {
   clearAll: async () => scheduled.set([]),
   onOpened(listener) {
     tapListeners.add(listener);
+    const link = launchLink.get();
+    if (link) {
+      launchLink.set(null);
+      listener(link);
+    }
     return () => tapListeners.delete(listener);
   },
 };
+
+function takeShown(id: string) {
+  const taken = scheduled.get().find((each) => each.id === id && !isPending(each));
+  if (!taken) throw new Error(`No notification "${id}" is showing.`);
+  scheduled.set(scheduled.get().filter((other) => other.id !== id || isPending(other)));
+  return taken;
+}
 
 /** The system's side of the notifier: what a player would see and do outside the app. */
 export const notificationCentre = {
@@ -38,11 +51,11 @@ export const notificationCentre = {
   /** Those whose time has come. */
   shown: () => scheduled.get().filter((notification) => !isPending(notification)),
   tap(id: string) {
-    const tapped = notificationCentre.shown().find((notification) => notification.id === id);
-    if (!tapped) throw new Error(`No notification "${id}" is showing.`);
-    scheduled.set(scheduled.get().filter((other) => other.id !== id || isPending(other)));
-    for (const listener of tapListeners) listener(tapped.link);
+    const { link } = takeShown(id);
+    for (const listener of tapListeners) listener(link);
   },
+  /** The app hears of it when it next starts. */
+  tapWhileClosed: (id: string) => launchLink.set(takeShown(id).link),
   channels: channels.get,
   permission: permission.get,
   /** As from the system's settings. */

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
+import { membersOf, type Account } from '@/features/accounts/account';
 import type { RosterCharacter } from '@/features/roster/character';
 import { sortRoster } from '@/features/roster/sorts';
 import { matchesSearch } from '@/features/search';
+import { useAccounts } from '@/hooks/accounts';
 import { useAlertCounts } from '@/hooks/alerts';
 import { useSyncFailures } from '@/hooks/character';
 import { useCore, useSetting } from '@/hooks/core';
@@ -14,14 +16,15 @@ import { RosterRow } from './RosterRow';
 import { RosterTools } from './RosterTools';
 import { RosterTotals } from './RosterTotals';
 
-function useListedCharacters(search: string) {
+function useListedCharacters(search: string, account: Account | undefined) {
   const roster = useRoster();
   const [sort] = useSetting('rosterSort');
   const now = useNow();
   return useMemo(() => {
-    const matches = roster.filter(({ name }) => matchesSearch(name, search));
+    const members = account ? membersOf(account, roster) : roster;
+    const matches = members.filter(({ name }) => matchesSearch(name, search));
     return [{ key: 'roster', rows: sortRoster(matches, sort, now) }];
-  }, [roster, search, sort, now]);
+  }, [roster, account, search, sort, now]);
 }
 
 /** Beside the roster, the detail already shows whoever is active. */
@@ -40,7 +43,9 @@ function useOpenCharacter() {
 export function RosterList({ onArrange }: { onArrange(): void }) {
   const [search, setSearch] = useState('');
   const [leaving, setLeaving] = useState<RosterCharacter | null>(null);
-  const sections = useListedCharacters(search);
+  const [accountId, setAccountId] = useState<string | null>(null);
+  const account = useAccounts().find(({ id }) => id === accountId);
+  const sections = useListedCharacters(search, account);
   const [active] = useActiveCharacter();
   const alertCounts = useAlertCounts();
   const failures = useSyncFailures();
@@ -65,7 +70,13 @@ export function RosterList({ onArrange }: { onArrange(): void }) {
         header={
           <>
             <RosterTotals />
-            <RosterTools search={search} onSearch={setSearch} onArrange={onArrange} />
+            <RosterTools
+              search={search}
+              onSearch={setSearch}
+              account={account}
+              onNarrow={setAccountId}
+              onArrange={onArrange}
+            />
           </>
         }
         empty={<NoMatches />}

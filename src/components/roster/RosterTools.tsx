@@ -1,10 +1,13 @@
+import type { Account } from '@/features/accounts/account';
 import { ROSTER_SORTS, type RosterSort } from '@/features/roster/sorts';
 import { useSetting } from '@/hooks/core';
 import { useSignIn } from '@/hooks/signIn';
 import { t } from '@/i18n';
+import { AccountSheet } from '../accounts/AccountSheet';
 import {
   Button,
   ChoiceSheet,
+  FilterChip,
   HStack,
   IconButton,
   SearchField,
@@ -30,12 +33,15 @@ const SORT_OPTIONS = ROSTER_SORTS.map((sort) => ({
 interface RosterToolsProps {
   search: string;
   onSearch(search: string): void;
+  account: Account | undefined;
+  onNarrow(accountId: string | null): void;
   onArrange(): void;
 }
 
-export function RosterTools({ search, onSearch, onArrange }: RosterToolsProps) {
+export function RosterTools({ search, onSearch, account, onNarrow, onArrange }: RosterToolsProps) {
   const [sort, setSort] = useSetting('rosterSort');
   const [sheet, openSheet] = useDisclosure();
+  const [accountSheet, chooseAccount] = useDisclosure();
   const { add, isBusy } = useSignIn();
 
   function arrange() {
@@ -45,10 +51,32 @@ export function RosterTools({ search, onSearch, onArrange }: RosterToolsProps) {
   }
 
   return (
-    <HStack>
-      <SearchField fills value={search} onChangeText={onSearch} placeholder={t('roster.find')} />
-      <IconButton icon="sort" label={t('roster.sort.title')} onPress={openSheet} />
-      <IconButton icon="plus" label={t('roster.add')} isBusy={isBusy} onPress={add} />
+    <>
+      <HStack>
+        <SearchField fills value={search} onChangeText={onSearch} placeholder={t('roster.find')} />
+        <IconButton
+          icon="account-filter-outline"
+          tone={account && 'accent'}
+          label={t('accounts.filter.title')}
+          onPress={chooseAccount}
+        />
+        <IconButton icon="sort" label={t('roster.sort.title')} onPress={openSheet} />
+        <IconButton icon="plus" label={t('roster.add')} isBusy={isBusy} onPress={add} />
+      </HStack>
+      {account && (
+        <FilterChip
+          isActive
+          label={t('accounts.named', { name: account.name })}
+          onPress={() => onNarrow(null)}
+        />
+      )}
+      <AccountSheet
+        {...accountSheet}
+        title={t('accounts.filter.title')}
+        noneLabel={t('accounts.filter.all')}
+        value={account?.id ?? null}
+        onChange={onNarrow}
+      />
       <ChoiceSheet
         {...sheet}
         title={t('roster.sort.title')}
@@ -57,6 +85,6 @@ export function RosterTools({ search, onSearch, onArrange }: RosterToolsProps) {
         value={sort}
         onChange={setSort}
       />
-    </HStack>
+    </>
   );
 }

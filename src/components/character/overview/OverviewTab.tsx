@@ -3,6 +3,7 @@ import { space } from '@/design/tokens';
 import type { RosterCharacter } from '@/features/roster/character';
 import { useCharacterSheet } from '@/hooks/character';
 import { t } from '@/i18n';
+import { CharacterAlerts } from '../../accounts/CharacterAlerts';
 import { RemoveCharacterDialog } from '../../roster/RemoveCharacterDialog';
 import { ReadState } from '../../shell';
 import { Button, ScrollPage, useDisclosure } from '../../ui';
@@ -28,6 +29,7 @@ export function OverviewTab({ character }: { character: RosterCharacter }) {
           {sheet.attributes && <AttributesCard attributes={sheet.attributes} />}
           <ImplantRows characterId={character.id} implants={sheet.implants} />
           <CloneRows character={character} sheet={sheet} />
+          <CharacterAlerts characterId={character.id} />
           <SyncRows character={character} />
         </>
       ) : (
