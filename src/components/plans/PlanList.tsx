@@ -1,4 +1,5 @@
 import { partition, uniq } from 'es-toolkit';
+import { router } from 'expo-router';
 import type { Plan } from '@/features/plans/plan';
 import type { RosterCharacter } from '@/features/roster/character';
 import { skillIdsOf } from '@/features/skills/steps';
@@ -6,7 +7,15 @@ import { useCreatePlan, usePlanCharacter, usePlans } from '@/hooks/plans';
 import { useSkillCatalogue, useTrainees } from '@/hooks/skills';
 import { t } from '@/i18n';
 import { PendingRead } from '../shell/PendingRead';
-import { ActionBar, Button, EmptyState, GroupedList, useDisclosure, type ListSection } from '../ui';
+import {
+  ActionBar,
+  Button,
+  EmptyState,
+  GroupedList,
+  HStack,
+  useDisclosure,
+  type ListSection,
+} from '../ui';
 import { PlanNameDialog } from './PlanNameDialog';
 import { PlanRow } from './PlanRow';
 
@@ -16,6 +25,12 @@ interface PlanListProps {
   selectedId?: string;
   onOpen(planId: string): void;
 }
+
+const IMPORT = {
+  icon: 'tray-arrow-down',
+  label: t('planImport.action'),
+  onPress: () => router.push('/plans/import'),
+} as const;
 
 function sectionsOf(plans: Plan[], viewer?: RosterCharacter): ListSection<Plan>[] {
   if (!viewer) return [{ key: 'all', rows: plans }];
@@ -74,8 +89,9 @@ export function PlanList({ viewer, selectedId, onOpen }: PlanListProps) {
               icon="playlist-edit"
               title={t('plans.none.title')}
               message={t('plans.none.message')}
-              action={newPlan}
-            />
+              action={newPlan}>
+              <Button {...IMPORT} />
+            </EmptyState>
           ) : (
             <PendingRead reads={[read, trainees]} />
           )
@@ -83,7 +99,10 @@ export function PlanList({ viewer, selectedId, onOpen }: PlanListProps) {
       />
       {plans.length > 0 && (
         <ActionBar>
-          <Button {...newPlan} variant={selectedId ? 'secondary' : 'primary'} />
+          <HStack align="stretch">
+            <Button {...IMPORT} fills />
+            <Button {...newPlan} fills variant={selectedId ? 'secondary' : 'primary'} />
+          </HStack>
         </ActionBar>
       )}
       <PlanNameDialog {...nameDialog} onSubmit={create} />

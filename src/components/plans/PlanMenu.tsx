@@ -1,16 +1,34 @@
+import { gameTextOf } from '@/features/planImport/gameText';
 import type { Plan } from '@/features/plans/plan';
+import type { SkillCatalogue } from '@/features/skills/catalogue';
 import { useDeletePlan, useRenamePlan } from '@/hooks/plans';
 import { t } from '@/i18n';
+import { ExportSheet } from '../planImport/ExportSheet';
+import { copyText } from '../shell/copyText';
 import { ConfirmDialog, IconButton, useDisclosure } from '../ui';
 import { MenuSheet } from './MenuSheet';
 import { PlanNameDialog } from './PlanNameDialog';
 
-export function PlanMenu({ plan, onDeleted }: { plan: Plan; onDeleted(): void }) {
+interface PlanMenuProps {
+  plan: Plan;
+  catalogue: SkillCatalogue;
+  onDeleted(): void;
+}
+
+export function PlanMenu({ plan, catalogue, onDeleted }: PlanMenuProps) {
   const [menu, openMenu] = useDisclosure();
   const [nameDialog, askName] = useDisclosure();
   const [deleteDialog, askToDelete] = useDisclosure();
+  const [exportSheet, askWhichPart] = useDisclosure();
   const renamePlan = useRenamePlan();
   const deletePlan = useDeletePlan();
+  const parts = gameTextOf(plan.steps, catalogue);
+
+  function copyForGame() {
+    if (parts.length > 1) askWhichPart();
+    else if (parts[0]) void copyText(parts[0].text, t('planImport.export.copied'));
+  }
+
   return (
     <>
       <IconButton
@@ -23,6 +41,12 @@ export function PlanMenu({ plan, onDeleted }: { plan: Plan; onDeleted(): void })
         {...menu}
         title={plan.name}
         items={[
+          {
+            icon: 'content-copy',
+            label: t('planImport.export.action'),
+            obstacle: parts.length === 0 ? t('plans.noSkills') : undefined,
+            onPress: copyForGame,
+          },
           { icon: 'pencil-outline', label: t('plans.rename'), onPress: askName },
           {
             icon: 'trash-can-outline',
@@ -32,6 +56,7 @@ export function PlanMenu({ plan, onDeleted }: { plan: Plan; onDeleted(): void })
           },
         ]}
       />
+      <ExportSheet {...exportSheet} parts={parts} catalogue={catalogue} />
       <PlanNameDialog
         {...nameDialog}
         name={plan.name}

@@ -7,8 +7,8 @@ import { Portrait } from '../game';
 import { NotFoundScreen, Screen } from '../shell';
 import { PendingScreen } from '../shell/PendingRead';
 import { TRAINEE_SECTION_IDS } from '../skills/sections';
-import { PlanEditor } from './PlanEditor';
 import { PlanMenu } from './PlanMenu';
+import { PlanViews } from './PlanViews';
 
 interface PlanScreenProps {
   planId: string;
@@ -35,11 +35,11 @@ export function PlanScreen({ planId, viewer, onDeleted }: PlanScreenProps) {
       title={plan.name}
       parent="/plans"
       leading={character && <Portrait id={character.id} />}
-      actions={<PlanMenu plan={plan} onDeleted={onDeleted} />}
+      actions={<PlanMenu plan={plan} catalogue={catalogue} onDeleted={onDeleted} />}
       sectionIds={TRAINEE_SECTION_IDS}
       ownerIds={ownerIds}
       testID="plan-screen">
-      <PlanEditor plan={plan} catalogue={catalogue} character={character} trainee={trainee.data} />
+      <PlanViews plan={plan} catalogue={catalogue} character={character} trainee={trainee.data} />
     </Screen>
   );
 }

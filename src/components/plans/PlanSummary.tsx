@@ -1,22 +1,13 @@
-import { router } from 'expo-router';
 import { formatCompact } from '@/features/format';
-import type { Plan } from '@/features/plans/plan';
 import type { Schedule } from '@/features/plans/schedule';
 import { formatFinish } from '@/features/plans/wording';
-import type { RosterCharacter } from '@/features/roster/character';
 import { formatEffort } from '@/features/skills/effort';
-import type { RosterTrainee } from '@/features/skills/trainee';
-import { useAssignPlan } from '@/hooks/plans';
 import { t } from '@/i18n';
-import { CharacterSwitcher, toastFailure } from '../shell';
-import { ClonePicker } from '../skills/ClonePicker';
-import { FigureStrip, Notice, RowGroup } from '../ui';
+import { FigureStrip, Notice } from '../ui';
+import { PlanCharacter, type PlanCharacterProps } from './PlanCharacter';
 
-interface PlanSummaryProps {
-  plan: Plan;
+interface PlanSummaryProps extends PlanCharacterProps {
   schedule: Schedule;
-  character: RosterCharacter | undefined;
-  trainee: RosterTrainee | null;
   now: number;
 }
 
@@ -51,28 +42,10 @@ function Totals({ schedule, character, now }: PlanSummaryProps) {
 
 /** What the plan takes, and for whom. */
 export function PlanSummary(props: PlanSummaryProps) {
-  const { plan, character, trainee } = props;
-  const assignPlan = useAssignPlan();
-
-  async function choose(characterId: number) {
-    await assignPlan(plan.id, characterId);
-    router.setParams({ viewer: undefined });
-  }
-
   return (
     <>
-      {plan.steps.length > 0 && <Totals {...props} />}
-      <RowGroup>
-        {character && (
-          <CharacterSwitcher
-            label={t('plans.summary.character')}
-            value={character.id}
-            onChange={(characterId) => choose(characterId).catch(toastFailure)}
-            testID="plan-character"
-          />
-        )}
-        {trainee && <ClonePicker trainee={trainee} />}
-      </RowGroup>
+      {props.plan.steps.length > 0 && <Totals {...props} />}
+      <PlanCharacter {...props} />
     </>
   );
 }

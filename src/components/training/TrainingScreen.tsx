@@ -6,11 +6,18 @@ import { useOwnerScope } from '@/hooks/ownerScope';
 import { useRoster } from '@/hooks/roster';
 import { useNow } from '@/hooks/useNow';
 import { t } from '@/i18n';
+import { FarmList } from '../coaching/FarmList';
 import { CombinedScreen, NoCharacters, OwnerChip } from '../shell';
-import { ChipRow, FigureStrip, GroupedList, NoMatches } from '../ui';
+import { useViewParam } from '../shell/useViewParam';
+import { ChipRow, FigureStrip, GroupedList, NoMatches, Tabs } from '../ui';
 import { TrainingRow } from './TrainingRow';
 
-const TRAINING_SECTION_IDS = ['queue'];
+const TRAINING_SECTION_IDS = ['queue', 'skills'];
+
+const VIEWS = [
+  { value: 'queues', label: t('coaching.farms.queues') },
+  { value: 'farms', label: t('coaching.farms.title') },
+] as const;
 
 function TrainingList() {
   const roster = useRoster();
@@ -71,13 +78,15 @@ function TrainingList() {
 }
 
 export function TrainingScreen() {
+  const tabs = useViewParam(VIEWS, 'queues');
   return (
     <CombinedScreen
       title={t('roster.training.title')}
       parent="/stats"
       sectionIds={TRAINING_SECTION_IDS}
       testID="training-screen">
-      <TrainingList />
+      <Tabs {...tabs} />
+      {tabs.value === 'farms' ? <FarmList /> : <TrainingList />}
     </CombinedScreen>
   );
 }

@@ -19,5 +19,8 @@ export const plans = statements(
     characterId integer primary key references characters on delete cascade,
     clone text not null
   )`,
+  `create table skillFarms (
+    characterId integer primary key references characters on delete cascade
+  )`,
   `create index cappedSkills on skillLevels (characterId) where activeLevel < trainedLevel`
 );

@@ -6,7 +6,14 @@ import { finalLevels, stepsFor, type Steps } from '../skills/steps';
 import { readEvemon, splitOffXml } from './evemon';
 import { nameKey, withPlainLineEnds } from './lines';
 import { itemKeysIn, readPastedText } from './pastedText';
-import { MOST_BYTES, type Finding, type Item, type Refused, type UnreadLine } from './reading';
+import {
+  MOST_BYTES,
+  unreadKey,
+  type Finding,
+  type Item,
+  type Refused,
+  type UnreadLine,
+} from './reading';
 import { skillIndexOf } from './skillLine';
 
 /** A plan that is not saved yet, with an account of how it came from the text. */
@@ -43,7 +50,7 @@ function accountOf(findings: readonly Finding[], catalogue: SkillCatalogue): Omi
     skills: Array.from(named, ([skillId, level]) => ({ skillId, level })),
     items: uniqBy(items, ({ id }) => id),
     prerequisites: finalLevels(steps).filter((step) => step.level > (asked.get(step.skillId) ?? 0)),
-    unread: sortBy(unread, ['number']),
+    unread: sortBy(uniqBy(unread, unreadKey), ['number']),
   };
 }
 

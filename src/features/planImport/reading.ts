@@ -20,6 +20,9 @@ export interface UnreadLine extends Line {
   reason: Reason;
 }
 
+/** XML can have several entries on one line. */
+export const unreadKey = ({ number, text }: UnreadLine) => `${number}/${text}`;
+
 /** A published type that a fitting names. */
 export interface Item {
   id: number;
