@@ -46,6 +46,11 @@ test('a pasted fit shows who is ready @tablet', async ({ page, muster }) => {
     await expect(advice.ranked('Ada Rook')).toContainText(/Hull Upgrades IV.*in 2d 2h/);
   });
 
+  await test.step('see all that one of them lacks', async () => {
+    await advice.ranked('Ada Rook').click();
+    await expect.poll(plan.toTrain).toHaveLength(5);
+  });
+
   await test.step('copy for the game', async () => {
     await plan.chooseOption('Copy for the game');
     await expect

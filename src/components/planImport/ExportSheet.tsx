@@ -18,7 +18,7 @@ export function ExportSheet({ parts, catalogue, ...sheet }: ExportSheetProps) {
   const [copied, setCopied] = useState<string[]>([]);
 
   async function copy(text: string) {
-    if (await copyText(text, t('planImport.export.copied'))) setCopied([...copied, text]);
+    if (await copyText(text)) setCopied([...copied, text]);
   }
 
   return (

@@ -34,7 +34,7 @@ export const coaching = {
     nextLabel: 'Next extraction',
     ready: '%{amount} ready',
     next: 'Next: %{when}',
-    queueTooShort: 'The queue ends before the next',
+    queueTooShort: 'Queue too short for another',
     notTraining: 'Not training',
     toGo: '%{points} to go',
     note: 'An extraction takes %{each} and must leave %{floor}. Unallocated points do not count.',

@@ -16,11 +16,11 @@ export const planImport = {
     title: 'What you can import',
     plan: {
       title: 'A skill plan',
-      detail: 'From the game or a web page, one skill and level a line',
+      detail: 'From the game or a web page',
     },
     fitting: {
       title: 'A fitting',
-      detail: 'Copied from the game or Pyfa. It becomes the skills it needs',
+      detail: 'From the game or Pyfa, as the skills it needs',
     },
     evemon: { title: 'An EVEMon plan', detail: 'An .xml or .emp file' },
   },
@@ -58,7 +58,7 @@ export const planImport = {
   export: {
     action: 'Copy for the game',
     copied: 'Copied. Paste it into the game’s skill queue.',
-    hint: 'The game takes %{lines} lines at a time. Paste the parts in order.',
+    hint: 'The game’s skill queue takes %{lines} lines at a time, so paste the parts one after another.',
     part: 'Part %{number}',
     partDetail: 'from %{first}',
     partCopied: 'Copied',
