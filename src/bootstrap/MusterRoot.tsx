@@ -1,11 +1,12 @@
 import { ExpoRoot } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { useEffect, useState } from 'react';
-import { Backdrop, ErrorState, UiRoot } from '@/components/ui';
+import { useEffect } from 'react';
 import { keepSynced } from '@/sync/keepSynced';
 import type { Core } from './core';
+import { CoreGate } from './CoreGate';
 import { Providers } from './Providers';
 import { routes } from './routes';
+import type { SharedCore } from './sharedCore';
 
 function Screens({ core }: { core: Core }) {
   useEffect(hideSplash, []);
@@ -13,28 +14,14 @@ function Screens({ core }: { core: Core }) {
   return <ExpoRoot context={routes} />;
 }
 
-function CouldNotOpen({ onRetry }: { onRetry(): void }) {
-  useEffect(hideSplash, []);
+export function MusterRoot(shared: SharedCore) {
   return (
-    <UiRoot>
-      <Backdrop>
-        <ErrorState onRetry={onRetry} />
-      </Backdrop>
-    </UiRoot>
-  );
-}
-
-export function MusterRoot({ open }: { open(): Promise<Core> }) {
-  const [core, setCore] = useState<Core | 'opening' | 'failed'>('opening');
-  useEffect(() => {
-    if (core === 'opening') open().then(setCore, () => setCore('failed'));
-  }, [core, open]);
-
-  if (core === 'opening') return null;
-  if (core === 'failed') return <CouldNotOpen onRetry={() => setCore('opening')} />;
-  return (
-    <Providers core={core}>
-      <Screens core={core} />
-    </Providers>
+    <CoreGate {...shared}>
+      {(core) => (
+        <Providers core={core}>
+          <Screens core={core} />
+        </Providers>
+      )}
+    </CoreGate>
   );
 }

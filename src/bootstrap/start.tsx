@@ -2,26 +2,17 @@ import { noop } from 'es-toolkit';
 import { registerRootComponent } from 'expo';
 import { loadAsync as loadFonts } from 'expo-font';
 import { preventAutoHideAsync as holdSplash } from 'expo-splash-screen';
+import { AppState } from 'react-native';
 import { fontFiles } from '@/design/fonts';
-import { openCore, type Core } from './core';
 import { MusterRoot } from './MusterRoot';
 import type { Services } from './services';
+import { shareCore } from './sharedCore';
 
 /** Runs Muster on the given services. Every entry point ends here. */
 export function start(services: Services) {
-  let opening: Promise<Core> | null = null;
-
-  // One core for the life of the process, so that nothing ever races it for a token.
-  function open() {
-    opening ??= openCore(services).catch((error: unknown) => {
-      opening = null;
-      throw error;
-    });
-    return opening;
-  }
-
+  const shared = shareCore(services, () => AppState.currentState === 'active');
   holdSplash().catch(noop);
   loadFonts(fontFiles).catch(noop);
-  registerRootComponent(() => <MusterRoot open={open} />);
-  return { open };
+  registerRootComponent(() => <MusterRoot {...shared} />);
+  return shared;
 }

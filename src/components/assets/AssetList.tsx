@@ -6,6 +6,7 @@ import { placeLabel } from '@/features/names';
 import { useAssetListing } from '@/hooks/assets';
 import { useOwnerScope } from '@/hooks/ownerScope';
 import { t } from '@/i18n';
+import { ExportButton } from '../csv/ExportButton';
 import { OwnerChip, ReadState } from '../shell';
 import { PaneContext } from '../shell/Split';
 import { ChipRow, EmptyState, GroupedList, HStack, ListRow, NoMatches, SearchField, useLayout, type ListSection } from '../ui';
@@ -69,6 +70,7 @@ export function AssetList() {
           <HStack>
             <SearchField fills value={search} onChangeText={setSearch} placeholder={t('assets.search')} />
             {isRoomy && <OwnerChip />}
+<ExportButton sheet="assets" filter={filter} isDisabled={!listing.data?.totals.itemCount} />
           </HStack>
           {narrowTo && !isRoomy && (
             <ChipRow>

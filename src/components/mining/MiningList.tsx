@@ -1,6 +1,7 @@
 import { useState } from 'react';
+import { ExportButton } from '@/components/csv/ExportButton';
 import { OwnerChip, ReadState } from '@/components/shell';
-import { ChipRow, EmptyState, GroupedList, Segmented } from '@/components/ui';
+import { EmptyState, GroupedList, HStack, Segmented } from '@/components/ui';
 import type { MiningFilter } from '@/db/mining';
 import {
   firstDayOf,
@@ -34,10 +35,13 @@ export function MiningList() {
       header={
         <>
           {days.length > 0 && <MiningSummary days={days} period={period} now={now} />}
-          <ChipRow>
-            <OwnerChip charactersOnly />
-            <PeriodChip value={period} onChange={setPeriod} />
-          </ChipRow>
+          <HStack>
+            <HStack fills wraps>
+              <OwnerChip charactersOnly />
+              <PeriodChip value={period} onChange={setPeriod} />
+            </HStack>
+            {days.length > 0 && <ExportButton sheet="mining" filter={filter} />}
+          </HStack>
           {days.length > 0 && (
             <Segmented
               label={t('mining.grouping')}

@@ -2,17 +2,26 @@ import { Stack, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { VisibleContext } from '@/hooks/core';
+import { CrashBoundary } from '../recovery/CrashBoundary';
+import { CrashedScreen } from '../recovery/CrashedScreen';
 import { isDestination } from './destinations';
 
-function RestsWhenCovered({ children }: { children: ReactNode }) {
-  return <VisibleContext value={useIsFocused()}>{children}</VisibleContext>;
+/** A screen rests while another covers it, and takes no other with it when it throws. */
+function ScreenShell({ children }: { children: ReactNode }) {
+  return (
+    <VisibleContext value={useIsFocused()}>
+      <CrashBoundary fallback={(retry) => <CrashedScreen onRetry={retry} />}>
+        {children}
+      </CrashBoundary>
+    </VisibleContext>
+  );
 }
 
 export function ScreenStack() {
   const prefersStillness = useReducedMotion();
   return (
     <Stack
-      screenLayout={({ children }) => <RestsWhenCovered>{children}</RestsWhenCovered>}
+      screenLayout={({ children }) => <ScreenShell>{children}</ScreenShell>}
       screenOptions={({ route }) => {
         const isFromDrawer = isDestination(`/${route.name.replace(/\/?index$/, '')}`);
         return {

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { ExportButton } from '@/components/csv/ExportButton';
 import { ChipChoice, FilterBar, GroupedList } from '@/components/ui';
 import type { Flow } from '@/features/wallet/journal';
 import { useNow } from '@/hooks/useNow';
@@ -37,7 +38,9 @@ export function JournalView({ header, chips, scope, onSearch }: LedgerViewProps)
               onChange={setFlow}
             />
           </FilterBar>
-          <LedgerTotalsLine totals={journal.totals} counting="entries" />
+          <LedgerTotalsLine totals={journal.totals} counting="entries">
+            <ExportButton sheet="journal" filter={filter} />
+          </LedgerTotalsLine>
         </>
       }
       sections={sectionsByDay(journal.data ?? [], now)}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { ExportButton } from '@/components/csv/ExportButton';
 import { ChipChoice, FilterBar, GroupedList } from '@/components/ui';
 import type { TransactionFilter } from '@/db/wallet/transactions';
 import { useNow } from '@/hooks/useNow';
@@ -34,7 +35,9 @@ export function TransactionsView({ header, chips, scope, onSearch }: LedgerViewP
               onChange={setSide}
             />
           </FilterBar>
-          <LedgerTotalsLine totals={transactions.totals} counting="transactions" />
+          <LedgerTotalsLine totals={transactions.totals} counting="transactions">
+            <ExportButton sheet="transactions" filter={filter} />
+          </LedgerTotalsLine>
         </>
       }
       sections={sectionsByDay(transactions.data ?? [], now)}

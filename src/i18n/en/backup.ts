@@ -1,1 +1,42 @@
-export const backup = {};
+export const backup = {
+  title: 'Backup',
+  note: 'The game keeps only 30 days of history, so the rest exists only on this device. A backup holds no sign-ins, but anyone who has the file can read it.',
+  make: 'Back up',
+  makeHint: 'Roster, plans, accounts, settings and history',
+  making: 'Writing the file…',
+  makeFailed: 'The backup could not be made. Check that this device has free storage.',
+  tooMuch: 'There is more history than fits a backup, which is at most %{most} MB.',
+  restore: 'Restore from a backup',
+  restoreHint: 'Adds to what is here, and deletes nothing',
+  checking: 'Checking the file…',
+  preview: {
+    title: 'Restore this backup?',
+    message:
+      'Made on %{date}. It adds what this device lacks, and sets your roster order and settings. Nothing is deleted.',
+    confirm: 'Restore',
+    signIn: {
+      one: 'One character will ask to be re-authorised.',
+      other: '%{count} characters will ask to be re-authorised.',
+    },
+    leftOut: 'The roster holds %{most} characters, so there is no room for %{names}.',
+  },
+  holds: {
+    characters: 'Characters',
+    accounts: 'Accounts',
+    plans: 'Skill plans',
+    wealth: 'Daily wealth records',
+    journal: 'Journal entries',
+    transactions: 'Transactions',
+    mining: 'Mining entries',
+  },
+  restored: 'Backup restored',
+  refused: {
+    title: 'This file cannot be restored',
+    unchanged: 'Nothing on this device was changed.',
+    notBackup: 'It is not a Muster backup. Choose the muster-backup file, still packed as .gz.',
+    damaged: 'It is damaged or incomplete. Try another copy of it.',
+    newer: 'A newer version of Muster made it. Update Muster, then try again.',
+    tooLarge: 'It is larger than a backup can be, which is %{most} MB.',
+    unreadable: 'It could not be opened. Save a copy of it on this device, and choose that.',
+  },
+};

@@ -1,0 +1,35 @@
+import type { Page } from '@playwright/test';
+
+type PickedFile = string | { name: string; mimeType: string; buffer: Buffer };
+
+export function settingsScreen(page: Page) {
+  const screen = page.getByTestId('settings-screen');
+  const dialog = page.getByRole('dialog');
+  const press = (name: string) => screen.getByRole('button', { name }).click();
+
+  return {
+    screen,
+    dialog,
+    press,
+    killboard: screen.getByRole('switch', { name: 'Older killmails' }),
+    answer: (name: string) => dialog.getByRole('button', { name, exact: true }).click(),
+
+    async chooseInterval(name: string) {
+      await press('Refresh interval');
+      await page.getByRole('radio', { name }).click();
+    },
+
+    async backUp() {
+      const [download] = await Promise.all([page.waitForEvent('download'), press('Back up')]);
+      return download.path();
+    },
+
+    async pickBackup(file: PickedFile) {
+      const [chooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        press('Restore from a backup'),
+      ]);
+      await chooser.setFiles(file);
+    },
+  };
+}

@@ -1,0 +1,4 @@
+import type { Db } from '../tables';
+
+export const readEdition = (db: Db) =>
+  db.selectFrom('gameDataEdition').selectAll().executeTakeFirst();
