@@ -9,10 +9,13 @@ export function recoveryScreens(page: Page) {
 
     /** Does to the database what a fault would. */
     async damage(statement: string) {
-      await page.evaluate(async (query) => {
-        const { db } = await window.muster.core();
-        await db.executeQuery(JSON.parse(query));
-      }, JSON.stringify(CompiledQuery.raw(statement)));
+      await page.evaluate(
+        async (query) => {
+          const { db } = await window.muster.core();
+          await db.executeQuery(JSON.parse(query));
+        },
+        JSON.stringify(CompiledQuery.raw(statement))
+      );
     },
   };
 }

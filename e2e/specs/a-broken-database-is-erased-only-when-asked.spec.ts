@@ -10,7 +10,11 @@ const BREAKDOWNS = {
 };
 
 for (const [title, statement] of Object.entries(BREAKDOWNS)) {
-  test(`a broken database is erased only when asked: ${title}`, async ({ muster, page, pageErrors }) => {
+  test(`a broken database is erased only when asked: ${title}`, async ({
+    muster,
+    page,
+    pageErrors,
+  }) => {
     pageErrors.allow(/could not be read/);
     const mira = aPilot();
     await muster.launch({ pilots: [mira] });

@@ -8,7 +8,10 @@ import { expect, NOW, test } from '../support/fixtures';
 test('a filtered journal leaves as CSV', async ({ muster, page }) => {
   const gift = { ref_type: 'player_donation', amount: -250.5, description: 'Gift', reason: '=1+1' };
   const journal = [aJournalEntry(NOW - HOUR, gift), aJournalEntry(NOW - 2 * HOUR)];
-  await muster.launch({ pilots: [aPilot({ name: 'Mira Okonde', journal })], path: '/stats/wallet' });
+  await muster.launch({
+    pilots: [aPilot({ name: 'Mira Okonde', journal })],
+    path: '/stats/wallet',
+  });
   const wallet = walletScreen(page);
   await wallet.toggle('Spending');
   await expect(wallet.entries).toHaveCount(1);

@@ -8,9 +8,9 @@ import { useAction } from './useWrite';
 export const useClearCache = () => useAction(clearCache);
 
 export function useRemoveAllData() {
- const remove = useAction(removeAllData);
- const forgetAnswers = useForgetAnswers();
- return () => remove().finally(forgetAnswers);
+  const remove = useAction(removeAllData);
+  const forgetAnswers = useForgetAnswers();
+  return () => remove().finally(forgetAnswers);
 }
 
 export function useKillboardSetting() {

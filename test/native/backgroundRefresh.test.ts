@@ -20,7 +20,8 @@ jest.mock('expo-task-manager', () => ({
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 'success', Failed: 'failed' },
   addExpirationListener: jest.fn(() => ({ remove: jest.fn() })),
-  registerTaskAsync: async (taskName, options) => mockRegistered.set(taskName, { taskName, options }),
+  registerTaskAsync: async (taskName, options) =>
+    mockRegistered.set(taskName, { taskName, options }),
   unregisterTaskAsync: async (taskName) => mockRegistered.delete(taskName),
 }));
 
