@@ -1,3 +1,4 @@
+import { without } from 'es-toolkit';
 import { sql } from 'kysely';
 import { mentionOwnRows } from './names/ownMentions';
 import { ALL_TABLES, tablesOfKind } from './tableKinds';
@@ -10,7 +11,9 @@ async function empty(tx: Db, tables: readonly (keyof Tables)[]) {
 
 /** Deletes all that can be fetched again, with the ETags and statuses that vouched for it. */
 export async function deleteCachedRows(tx: Db) {
-  await empty(tx, tablesOfKind('cache'));
+  await empty(tx, without(tablesOfKind('cache'), 'heldPages'));
+  // Game data stays, and so do its ETags.
+  await tx.deleteFrom('heldPages').where('path', 'not like', '/universe/types/%').execute();
   // Or a queue that is merely not here would pass for an empty one.
   await tx.updateTable('characters').set({ isQueueKnown: 0 }).execute();
   await mentionOwnRows(tx);

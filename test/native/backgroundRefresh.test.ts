@@ -13,6 +13,8 @@ import { launch, NOW } from '../support/launch';
 
 const mockRegistered = new Map();
 
+// The presets have no network, so requests reach the stand-in through Node's.
+jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
 jest.mock('expo-task-manager', () => ({
   defineTask: jest.fn(),
   getRegisteredTasksAsync: async () => [...mockRegistered.values()],

@@ -1,4 +1,3 @@
-import { sortBy } from 'es-toolkit';
 import { createAccount, setMuted } from '@/db/accounts';
 import { insertRows } from '@/db/bulk';
 import { insertPlan } from '@/db/plans';
@@ -11,7 +10,14 @@ export const directorIn = (world) => world.pilots.find(({ roles }) => roles.incl
 
 /** A device with some of every kind of the player's own data. */
 export async function launchVeteran() {
-  const world = generateWorld({ seed: 7, now: NOW, pilots: 4, assets: 400, journalRows: 2600 });
+  const world = generateWorld({
+    seed: 7,
+    now: NOW,
+    pilots: 4,
+    assets: 400,
+    journalRows: 2600,
+    killmails: 6,
+  });
   const app = await launch({ world, signedIn: [] });
   app.core.settings.setState({ usesKillboard: false, refreshMinutes: 15, rosterSort: 'name' });
   for (const pilot of world.pilots) await app.signIn(pilot);
@@ -32,10 +38,15 @@ export async function launchVeteran() {
   return app;
 }
 
+/** Each table as text, a line a row, which is quick to compare. */
 export async function rowsOf(app, tables) {
   const held = {};
-  for (const table of tables)
-    held[table] = sortBy(await app.rows(table), [(row) => JSON.stringify(row)]);
+  for (const table of tables) {
+    held[table] = (await app.rows(table))
+      .map((row) => JSON.stringify(row))
+      .sort()
+      .join('\n');
+  }
   return held;
 }
 
