@@ -8,7 +8,7 @@ import { industryScreen } from '../screens/industry';
 import { rosterScreen } from '../screens/RosterScreen';
 import { expect, NOW, test } from '../support/fixtures';
 
-test('an account quietens its idle alts @tablet', async ({ muster, page }) => {
+test('an account quietens its idle alts', async ({ muster, page }) => {
   const [agenda, accounts, roster] = [agendaScreen(page), accountsScreen(page), rosterScreen(page)];
   const closeSheet = () =>
     page.getByRole('dialog').getByRole('button', { name: 'Close' }).last().click();
@@ -22,7 +22,7 @@ test('an account quietens its idle alts @tablet', async ({ muster, page }) => {
 
   await agenda.press('Group into accounts');
   await accounts.group('Mains', ['Ada Voss', 'Bex Orlo', 'Cy Marr']);
-  await expect(accounts.account('Mains')).toContainText('1 of 1');
+  await expect(accounts.account('Mains')).toContainText(/1 training.*1 slot/);
   await expect(agenda.drawerBadge).toHaveText('1');
 
   await accounts.account('Mains').click();

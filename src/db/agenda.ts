@@ -1,8 +1,10 @@
+import { keyBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { NEVER_STARTED } from '@/features/agenda/deadline';
 import { listAccounts, listMutes } from './accounts';
 import { listLiveContracts } from './contracts';
 import { listJobDeadlines } from './industry';
+import { placeName } from './names/lookups';
 import { listOrderDeadlines } from './orders';
 import { listExtractorDeadlines } from './planets/colonies';
 import type { Db } from './tables';
@@ -17,6 +19,28 @@ async function findHorizon(db: Db, from: number, count: number) {
   return rows[0]?.endsAt ?? null;
 }
 
+/** Couriers come with the systems at their two ends. */
+async function listContractDeadlines(db: Db) {
+  const [contracts, routes] = await Promise.all([
+    listLiveContracts(db),
+    db
+      .selectFrom('contracts')
+      .innerJoin('places as origin', 'origin.id', 'startId')
+      .innerJoin('places as destination', 'destination.id', 'endId')
+      .select([
+        'contractId',
+        placeName('origin.systemId').as('from'),
+        placeName('destination.systemId').as('to'),
+      ])
+      .where('contracts.kind', '=', 'courier')
+      .where('isOwn', '=', 1)
+      .where('dueAt', 'is not', null)
+      .execute(),
+  ]);
+  const routeById = keyBy(routes, ({ contractId }) => contractId);
+  return contracts.map((contract) => ({ ...contract, route: routeById[contract.contractId] }));
+}
+
 /**
  * All that the agenda is made of but the roster. It is whole up to `horizon`, which lies about
  * `count` deadlines after `from`, or is null when nothing was left out.
@@ -29,7 +53,7 @@ export async function readAgendaFacts(db: Db, from: number, count: number) {
     listJobDeadlines(db, horizon ?? undefined),
     listExtractorDeadlines(db),
     listOrderDeadlines(db, horizon ?? undefined),
-    listLiveContracts(db),
+    listContractDeadlines(db),
   ]);
   return { horizon, accounts, mutes, jobs, extractors, orders, contracts };
 }

@@ -11,6 +11,7 @@ import { GUNNERY, queueOf } from '~/dev/standIn/world/trainingBuilders';
 import { eventually } from '../support/eventually';
 import { launch, NOW } from '../support/launch';
 
+const AMARR_VIII = 60008494;
 const planets = SITES.map(({ planet }) => planet);
 const pendingIn = (app) => sortBy(app.services.notifier.pending(), ['at']);
 const titlesOf = (notifications) => notifications.map(({ title }) => title);
@@ -73,6 +74,7 @@ test('a first sync announces nothing past, and warns ahead of a queue and a deli
   pilot.skillqueue = queueOf([GUNNERY, 5, NOW - DAY, NOW + 3 * DAY]);
   const courier = {
     type: 'courier',
+    end_location_id: AMARR_VIII,
     status: 'in_progress',
     date_accepted: esiTime(NOW),
     days_to_complete: 1,
@@ -81,7 +83,7 @@ test('a first sync announces nothing past, and warns ahead of a queue and a deli
   const app = await launch({ pilots: [pilot] });
 
   expect(await replanned(app)).toMatchObject([
-    { title: 'Courier delivery due in 3h', at: NOW + 21 * HOUR },
+    { title: 'Courier delivery due in 3h', body: 'Ada Voss · Jita to Amarr', at: NOW + 21 * HOUR },
     { title: 'Courier delivery overdue', at: NOW + DAY },
     {
       title: 'Skill queue ends in 1d',

@@ -26,9 +26,9 @@ export function AccountRow({ account, now, onPress }: RowProps & { account: Acco
       {...(slots === 0
         ? { value: t('accounts.resting') }
         : {
-            value: t('accounts.slotUse', { training, slots }),
+            value: t('accounts.training', { training }),
             valueTone: training < slots ? 'attention' : 'good',
-            subValue: t('accounts.training'),
+            subValue: t('accounts.slotCount', { count: slots }),
           })}
       onPress={onPress}
       testID="account-row"

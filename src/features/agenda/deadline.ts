@@ -1,5 +1,6 @@
-import { formatQuantity } from '../format';
+import { t } from '@/i18n';
 import { contractTitle } from '../contracts/wording';
+import { formatQuantity } from '../format';
 import { typeLabel } from '../names';
 import type { NamedPlanet } from '../planets/colony';
 import { planetLabel } from '../planets/wording';
@@ -56,6 +57,7 @@ export interface DeadlineFacts {
     status: string;
     title: string | null;
     dueAt: number;
+    route?: { from: string | null; to: string | null };
   }[];
 }
 
@@ -63,6 +65,11 @@ function queueEndOf({ id, queue }: RosterCharacter): Deadline[] {
   const last = queue.at(-1);
   if (!last?.endsAt) return [];
   return [{ topic: 'queue', id, ownerId: id, at: last.endsAt, subject: entryLabel(last) }];
+}
+
+function contractSubject({ route, ...contract }: DeadlineFacts['contracts'][number]) {
+  const { from, to } = route ?? {};
+  return from && to ? t('agenda.route', { from, to }) : contractTitle(contract);
 }
 
 /** Past and future alike, soonest first. */
@@ -96,7 +103,7 @@ export function deadlinesOf({ roster, jobs, extractors, orders, contracts }: Dea
       id: contract.contractId,
       ownerId: contract.ownerId,
       at: contract.dueAt,
-      subject: contractTitle(contract),
+      subject: contractSubject(contract),
     })),
   ].sort((a, b) => a.at - b.at || a.id - b.id);
 }

@@ -1,8 +1,10 @@
 export const agenda = {
+  purpose: 'Who to log in next',
   waiting: 'Waiting for you',
   toLogIn: { one: '1 to log in', other: '%{count} to log in' },
   waitingCount: { one: '1 thing waiting', other: '%{count} things waiting' },
   corporation: 'Corporation',
+  route: '%{from} to %{to}',
   until: 'to %{time}',
   kinds: {
     training: 'Skill training',
@@ -51,12 +53,12 @@ export const agenda = {
   notNow: 'Not now',
   suggestions: {
     notifications: {
-      title: 'Hear of these on time',
+      title: 'Never miss a deadline',
       message: 'Muster can notify you, even when it is closed or offline.',
       action: 'Notify me',
     },
     accounts: {
-      title: 'Do these share accounts?',
+      title: 'Do your characters share accounts?',
       message: 'Group them, and an idle alt raises no alert while its account is training.',
       action: 'Group into accounts',
     },
