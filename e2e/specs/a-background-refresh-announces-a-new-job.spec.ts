@@ -7,6 +7,7 @@ import { expect, NOW, test } from '../support/fixtures';
 test('a background refresh announces a new job', async ({ muster, page }) => {
   const mira = aPilot({ name: 'Mira Okonde' });
   await muster.launch({ pilots: [mira], path: '/settings' });
+  await muster.notifications.setPermission('granted');
 
   await settingsScreen(page).chooseInterval('60 minutes');
   await expect.poll(() => muster.background.minutes()).toBe(60);

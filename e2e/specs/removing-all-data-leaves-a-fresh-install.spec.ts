@@ -9,6 +9,8 @@ test('removing all data leaves a fresh install', async ({ muster, page }) => {
   const mira = aPilot({ name: 'Mira Okonde', wallet: 2_500_000 });
   mira.jobs = [aJob(mira, NOW + DAY)];
   await muster.launch({ pilots: [mira], path: '/settings' });
+  await muster.notifications.setPermission('granted');
+  await muster.foreground();
   const settings = settingsScreen(page);
   const roster = rosterScreen(page);
   const token = () => muster.secrets.getItem(`refreshToken.${mira.id}`);
