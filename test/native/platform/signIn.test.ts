@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import * as Linking from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { Platform } from 'react-native';
 import { createSignInBrowser } from '@/platform/signInBrowser';
 import { SIGN_IN_CALLBACK } from '@/platform/signInCallback';
 import config from '~/app.config';
@@ -51,6 +52,19 @@ test('a private window is asked for, and closing it gives no callback', async ()
   expect(openAuthSessionAsync).toHaveBeenLastCalledWith('https://sso.test', SIGN_IN_CALLBACK, {
     preferEphemeralSession: true,
   });
+});
+
+test('on iOS the answer waits until the sheet has closed, so that a dialog can follow', async () => {
+  jest.useFakeTimers();
+  jest.mocked(openAuthSessionAsync).mockResolvedValueOnce({ type: 'success', url: CALLBACK });
+  const onAnswer = jest.fn();
+  void browser.open('https://sso.test', { isPrivate: false }).then(onAnswer);
+
+  await jest.advanceTimersByTimeAsync(500);
+  expect(onAnswer).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
+  await jest.runAllTimersAsync();
+  expect(onAnswer).toHaveBeenCalledWith(CALLBACK);
+  jest.useRealTimers();
 });
 
 test("an open session's callback is not reported again as a link", async () => {
