@@ -5,6 +5,7 @@ import { StyleSheet, type ListRenderItemInfo } from 'react-native';
 import { space } from '@/design/tokens';
 import { t } from '@/i18n';
 import { NoMatches } from './EmptyState';
+import { KEYBOARD_SCROLL_PROPS } from './keyboard';
 import { OptionRow } from './OptionRow';
 import {
   matchingOptions,
@@ -98,8 +99,7 @@ function SearchedChoices<Value extends OptionValue>({
         )}
         ListEmptyComponent={NoMatches}
         initialNumToRender={20}
-        automaticallyAdjustKeyboardInsets
-        keyboardShouldPersistTaps="handled"
+        {...KEYBOARD_SCROLL_PROPS}
         contentContainerStyle={padding}
       />
     </>

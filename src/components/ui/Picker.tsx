@@ -1,10 +1,11 @@
 import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, StatusBar, StyleSheet } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { palette, radius, shadows, space } from '@/design/tokens';
 import { t } from '@/i18n';
 import { ChoiceSheet } from './ChoiceSheet';
 import { Icon } from './Icon';
+import { KEYBOARD_SCROLL_PROPS } from './keyboard';
 import { ListRow } from './ListRow';
 import { OptionRow } from './OptionRow';
 import {
@@ -107,6 +108,7 @@ export function Picker<Value extends OptionValue>({
           />
         )}
         flatListProps={{
+          ...KEYBOARD_SCROLL_PROPS,
           role: 'radiogroup',
           accessibilityLabel: label,
           ListEmptyComponent: <ListRow title={t('common.noMatches')} titleTone="muted" />,
@@ -135,6 +137,8 @@ const styles = StyleSheet.create({
   hidden: { display: 'none' },
   search: { padding: space.sm },
   menu: {
+    // The library adds Android's status bar to a position that, edge to edge, already counts it.
+    top: -(StatusBar.currentHeight ?? 0),
     minWidth: 280,
     marginBottom: space.lg,
     overflow: 'hidden',

@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { fontFiles } from '@/design/fonts';
 import { palette } from '@/design/tokens';
+import { AboveKeyboard } from './keyboard';
 import { ToastHost } from './Toast';
 
 /**
@@ -20,7 +21,7 @@ export function UiRoot({ children }: { children: ReactNode }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="light" />
         <BottomSheetModalProvider>
-          {hasFonts || fontError ? children : null}
+          <AboveKeyboard>{hasFonts || fontError ? children : null}</AboveKeyboard>
         </BottomSheetModalProvider>
         <ToastHost />
       </SafeAreaProvider>

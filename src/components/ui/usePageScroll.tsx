@@ -2,6 +2,7 @@ import { use } from 'react';
 import { Platform, RefreshControl, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, space, tones } from '@/design/tokens';
+import { KEYBOARD_SCROLL_PROPS } from './keyboard';
 import { RefreshContext } from './RefreshContext';
 
 /** What every scrolling page shares: gutters, the bottom inset, the keyboard and pull-to-refresh. */
@@ -13,10 +14,7 @@ export function usePageScroll() {
 
   return {
     contentContainerStyle: { paddingHorizontal: space.gutter, paddingBottom: bottom + space.lg },
-    automaticallyAdjustKeyboardInsets: true,
-    // A browser counts any scroll as a drag, so a shrinking list would blur its own search field.
-    keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
-    keyboardShouldPersistTaps: 'handled',
+    ...KEYBOARD_SCROLL_PROPS,
     tabIndex: 0,
     refreshControl: hasControl ? (
       <RefreshControl
