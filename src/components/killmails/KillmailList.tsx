@@ -6,6 +6,7 @@ import { useBackfill, useKillmails, useKillmailTotals } from '@/hooks/killmails'
 import { useOwnerScope } from '@/hooks/ownerScope';
 import { t } from '@/i18n';
 import { OwnerChip, ReadState, toastFailure } from '../shell';
+import { FirstSyncContext } from '../shell/Screen';
 import { EmptyState, GroupedList, HStack, Segmented, Skeleton } from '../ui';
 import { BackfillFooter, BackfillStatus } from './Backfill';
 import { KillmailRow } from './KillmailRow';
@@ -31,6 +32,8 @@ export function KillmailList() {
   const { data: totals } = useKillmailTotals(ownerIds);
   const backfill = useBackfill(ownerIds);
   const sections = useMemo(() => byMonth(killmails.data ?? []), [killmails.data]);
+  const isArriving = use(FirstSyncContext) || (backfill?.isBusy && backfill.waiting > 0);
+  const hasNone = totals?.kills.count === 0 && totals.losses.count === 0;
 
   function open(id: number) {
     if (choice) choice.open(id);
@@ -48,7 +51,7 @@ export function KillmailList() {
       testID="killmail-list"
       header={
         <>
-          <Scoreline totals={totals} />
+          <Scoreline totals={isArriving && hasNone ? undefined : totals} />
           <HStack wraps>
             <View style={styles.sides}>
               <Segmented
@@ -75,7 +78,7 @@ export function KillmailList() {
       )}
       empty={
         <ReadState read={killmails}>
-          {backfill?.isBusy && backfill.waiting > 0 ? (
+          {isArriving ? (
             <Skeleton />
           ) : (
             <EmptyState
