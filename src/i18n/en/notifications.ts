@@ -1,6 +1,6 @@
 export const notifications = {
   title: 'Notifications',
-  note: 'They are scheduled on this device, so they arrive with Muster closed or offline. Events close together come as one.',
+  note: 'They arrive even with Muster closed or offline. Events close together come as one.',
   digests: 'Several things at once',
   warning: '%{event} %{when}',
   runsOut: {
@@ -12,7 +12,7 @@ export const notifications = {
     jobs: 'When a job is ready to deliver',
     extractors: 'When a programme runs out',
     orders: 'When an order expires',
-    contracts: 'When one expires, or a delivery is nearly due',
+    contracts: 'On expiry, and before a delivery is due',
   },
   queueWarning: 'Warn before a queue ends',
   hours: { one: '1 hour', other: '%{count} hours' },
