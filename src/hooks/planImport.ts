@@ -1,6 +1,5 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { create } from 'zustand';
 import { findItems } from '@/db/planImport';
 import { draftOf } from '@/features/planImport/draft';
 import { textOfFile } from '@/features/planImport/fileText';
@@ -8,23 +7,35 @@ import type { Refused } from '@/features/planImport/reading';
 import type { SkillCatalogue } from '@/features/skills/catalogue';
 import { useCore } from './core';
 
-// Outlives the screen, so that leaving it by any way loses nothing.
-const useTypedText = create(() => ({ text: '' }));
-
+const TYPED_TEXT = ['typedImport'];
 const UNOPENED: Refused = { refusal: 'unopened' };
+
+/** Kept among the cached answers, so it outlives the screen but not "Remove all data". */
+function useTypedText() {
+  const cache = useQueryClient();
+  const [text, show] = useState(cache.getQueryData<string>(TYPED_TEXT) ?? '');
+
+  function setText(typed: string) {
+    show(typed);
+    cache.setQueryDefaults(TYPED_TEXT, { gcTime: Infinity });
+    cache.setQueryData(TYPED_TEXT, typed);
+  }
+
+  return [text, setText] as const;
+}
 
 export type ImportSource = ReturnType<typeof useImportSource>;
 
 /** What is being imported: a picked file, or else the typed text, which waits under it. */
 export function useImportSource() {
   const { files } = useCore().services;
-  const { text } = useTypedText();
+  const [text, setText] = useTypedText();
   const [file, setFile] = useState<{ name: string; content: string | Refused }>();
   return {
     text,
     fileName: file?.name,
     content: file?.content ?? text,
-    setText: (typed: string) => useTypedText.setState({ text: typed }),
+    setText,
     dropFile: () => setFile(undefined),
     async pickFile() {
       const picked = await files.pick();
