@@ -19,14 +19,14 @@ const someDeadlines = (reach, maxLength) =>
       }),
       { maxLength, size: 'max' }
     )
-    .map((all) => all.map((each, id) => ({ ...each, id, subject: 'Rifter' })));
+    .map((all) => all.map((each, id) => ({ ...each, id, subject: () => 'Rifter' })));
 
 const toldIn = (digests) =>
   digests.flatMap(({ at, reminders }) => reminders.map((each) => ({ ...each, toldAt: at })));
 const keysOf = (reminders) => reminders.map(({ key }) => key).sort();
 const jobsAt = (...times) =>
   remindersOf(
-    times.map((at, id) => ({ topic: 'job', id, ownerId: 1, at, subject: 'Rifter' })),
+    times.map((at, id) => ({ topic: 'job', id, ownerId: 1, at, subject: () => 'Rifter' })),
     DEFAULT_SETTINGS
   );
 

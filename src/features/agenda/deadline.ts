@@ -31,8 +31,8 @@ export interface Deadline {
   /** Who must log in for it. */
   ownerId: number;
   at: number;
-  /** The skill, item, planet or contract. */
-  subject: string;
+  /** The skill, item, planet or contract. Worded on demand, as few of thousands are shown. */
+  subject(): string;
 }
 
 interface OwnedItem {
@@ -64,7 +64,7 @@ export interface DeadlineFacts {
 function queueEndOf({ id, queue }: RosterCharacter): Deadline[] {
   const last = queue.at(-1);
   if (!last?.endsAt) return [];
-  return [{ topic: 'queue', id, ownerId: id, at: last.endsAt, subject: entryLabel(last) }];
+  return [{ topic: 'queue', id, ownerId: id, at: last.endsAt, subject: () => entryLabel(last) }];
 }
 
 function contractSubject({ route, ...contract }: DeadlineFacts['contracts'][number]) {
@@ -82,28 +82,29 @@ export function deadlinesOf({ roster, jobs, extractors, orders, contracts }: Dea
       id: jobId,
       ownerId: characterIds.has(installerId) ? installerId : ownerId,
       at: endsAt,
-      subject: runs > 1 ? `${typeLabel(typeName)} ${formatQuantity(runs)}` : typeLabel(typeName),
+      subject: () =>
+        runs > 1 ? `${typeLabel(typeName)} ${formatQuantity(runs)}` : typeLabel(typeName),
     })),
     ...extractors.map((extractor): Deadline => ({
       topic: 'extractor',
       id: extractor.pinId,
       ownerId: extractor.characterId,
       at: extractor.endsAt ?? NEVER_STARTED,
-      subject: planetLabel(extractor),
+      subject: () => planetLabel(extractor),
     })),
     ...orders.map((order): Deadline => ({
       topic: order.isBuy ? 'buyOrder' : 'sellOrder',
       id: order.orderId,
       ownerId: order.ownerId,
       at: order.endsAt,
-      subject: typeLabel(order.typeName),
+      subject: () => typeLabel(order.typeName),
     })),
     ...contracts.map((contract): Deadline => ({
       topic: contract.status === 'in_progress' ? 'delivery' : 'contract',
       id: contract.contractId,
       ownerId: contract.ownerId,
       at: contract.dueAt,
-      subject: contractSubject(contract),
+      subject: () => contractSubject(contract),
     })),
   ].sort((a, b) => a.at - b.at || a.id - b.id);
 }

@@ -24,7 +24,7 @@ type Owned = Pick<Deadline, 'ownerId'>;
 const ownerIdsOf = (things: readonly Owned[]) => uniq(things.map(({ ownerId }) => ownerId));
 
 function subjectsOf(deadlines: readonly Deadline[], shown: number) {
-  return formatList(uniq(deadlines.map(({ subject }) => subject)), shown);
+  return formatList(uniq(deadlines.map(({ subject }) => subject())), shown);
 }
 
 /** The screen that shows these things, narrowed to their owners. */
