@@ -5,6 +5,7 @@ import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import type { Files } from './ports';
+import { systemSheetClosed } from './systemSheet';
 
 /** Where expo-document-picker puts its copies. */
 const PICKED = 'DocumentPicker';
@@ -24,6 +25,7 @@ export const files: Files = {
     const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
     const picked = assets?.[0];
     if (!picked) return null;
+    await systemSheetClosed();
     const copy = new File(picked.uri);
     return {
       name: picked.name,

@@ -1,14 +1,9 @@
-import { delay } from 'es-toolkit';
 import { AuthRequest } from 'expo-auth-session';
 import { randomUUID } from 'expo-crypto';
 import * as Linking from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { Platform } from 'react-native';
 import type { SignInBrowser } from './ports';
-
-// iOS answers as its sheet starts to close, gives no word when it has gone, and until then
-// can refuse to present a dialog. React Native does not try a second time.
-const SHEET_CLOSING_TIME = 600;
+import { systemSheetClosed } from './systemSheet';
 
 export function createSignInBrowser(callbackUrl: string): SignInBrowser {
   let openSessions = 0;
@@ -33,7 +28,7 @@ export function createSignInBrowser(callbackUrl: string): SignInBrowser {
         const result = await openAuthSessionAsync(url, callbackUrl, {
           preferEphemeralSession: isPrivate,
         });
-        if (Platform.OS === 'ios') await delay(SHEET_CLOSING_TIME);
+        await systemSheetClosed();
         return result.type === 'success' ? result.url : null;
       } finally {
         openSessions -= 1;
