@@ -6,13 +6,21 @@ export function settingsScreen(page: Page) {
   const screen = page.getByTestId('settings-screen');
   const dialog = page.getByRole('dialog');
   const press = (name: string) => screen.getByRole('button', { name }).click();
+  const answer = (name: string) => dialog.getByRole('button', { name, exact: true }).click();
 
   return {
     screen,
     dialog,
     press,
     killboard: screen.getByRole('switch', { name: 'Older killmails' }),
-    answer: (name: string) => dialog.getByRole('button', { name, exact: true }).click(),
+    answer,
+
+    async removeAllData() {
+      await press('Remove all data');
+      await answer('Remove all');
+      // Seeding game data takes as long as a first launch, so only the journey's own limit applies.
+      await dialog.waitFor({ state: 'hidden', timeout: 0 });
+    },
 
     async chooseInterval(name: string) {
       await press('Refresh interval');

@@ -15,8 +15,7 @@ test('a backup brings everything back', { tag: '@tablet' }, async ({ muster, pag
   mira.journal = [];
 
   const backup = await settings.backUp();
-  await settings.press('Remove all data');
-  await settings.answer('Remove all');
+  await settings.removeAllData();
   await expect(roster.addFirst).toBeVisible();
 
   await muster.goto('/settings');

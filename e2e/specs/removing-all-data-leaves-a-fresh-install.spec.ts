@@ -20,8 +20,7 @@ test('removing all data leaves a fresh install', async ({ muster, page }) => {
   await settings.press('Remove all data');
   await settings.answer('Cancel');
   expect(await token()).not.toBeNull();
-  await settings.press('Remove all data');
-  await settings.answer('Remove all');
+  await settings.removeAllData();
 
   await expect(roster.addFirst).toBeVisible();
   expect(await token()).toBeNull();

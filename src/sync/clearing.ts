@@ -31,7 +31,7 @@ export function removeAllData({ db, api, sync, settings, services }: Core) {
       ...PREFERENCE_KEYS.map((key) => preferences.removeItem(key)),
       notifier.clearAll(),
       files.clearCaches(),
-      seedGameData(db).finally(() => compact(db)),
+      compact(db).finally(() => seedGameData(db)),
     ];
     // One failure must not keep the others from finishing.
     await Promise.allSettled(steps);

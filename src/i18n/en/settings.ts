@@ -3,7 +3,7 @@ export const settings = {
   accounts: {
     label: 'Alerts',
     title: 'Accounts and muting',
-    hint: 'Group your characters, so that resting alts raise no alert',
+    hint: 'Keep resting alts from raising alerts',
   },
   refresh: {
     label: 'Refreshing',
@@ -16,7 +16,7 @@ export const settings = {
   storage: 'Storage',
   clearCache: {
     label: 'Clear cache',
-    hint: 'Fetch everything afresh. Your roster, plans and history stay',
+    hint: 'Your roster, plans and history stay',
     title: 'Clear the cache?',
     message:
       'Skills, assets, jobs, killmails and pictures are deleted, then fetched again. Your roster, plans, accounts, and your wealth, wallet and mining history all stay.',
@@ -25,7 +25,7 @@ export const settings = {
   },
   removeAll: {
     label: 'Remove all data',
-    hint: 'Sign everyone out, and leave Muster as it was installed',
+    hint: 'Leaves Muster as it was installed',
     title: 'Remove all data?',
     message:
       'Every character is signed out, and your plans, accounts, history and settings are deleted from this device. Only a backup can bring them back. Nothing changes in the game.',
