@@ -56,10 +56,12 @@ describe('Clear cache', () => {
 
     expect(await rowsOf(app, kept)).toEqual(before);
     expect(await filledAmong(app, tablesOfKind('cache'))).toEqual([
+      'heldPages',
       'priceList',
       'wantedNames',
       'wantedStructures',
     ]);
+    for (const { path } of await app.rows('heldPages')) expect(path).toContain('/universe/types/');
     expect(await app.rows('priceList')).toEqual([{ edition: 0 }]);
     expect(await readRoster(app.db)).toMatchObject(
       order.map((id) => ({ id, isQueueKnown: 0, isSignedOut: 0 }))

@@ -26,7 +26,7 @@ export async function launchVeteran() {
   const { db } = app;
   const [first, second, third] = world.pilots.map(({ id }) => id);
   await saveRosterOrder(db, world.pilots.map(({ id }) => id).reverse());
-  await createAccount(db, { id: 'a', name: 'Main', trainingSlots: 2, memberIds: [first, second] });
+  await createAccount(db, { id: 'a', name: 'Main', trainingSlots: 4, memberIds: [first, second] });
   await setMuted(db, third, 'jobs', true);
   const steps = [1, 2].map((level) => ({ skillId: GUNNERY, level }));
   await insertPlan(db, { id: 'p', name: 'Guns 🔫', characterId: first, createdAt: NOW, steps });

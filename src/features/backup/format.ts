@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { CHARACTERS_PER_ACCOUNT } from '../accounts/account';
 import { ALERT_KINDS } from '../agenda/kinds';
 import { planNameSchema } from '../plans/plan';
 import { settingsSchema } from '../settings/settings';
@@ -8,7 +7,7 @@ export const BACKUP_FORMAT = 'muster-backup';
 export const BACKUP_VERSION = 1;
 
 const id = z.int().positive();
-const time = z.int().min(0).max(Date.UTC(9999, 0));
+const time = z.int().min(Date.parse('0000-01-01')).max(Date.UTC(10_000, 0));
 const day = z.iso.date();
 const flag = z.literal([0, 1]);
 
@@ -26,7 +25,7 @@ const plan = z.object({
 const account = z.object({
   id: z.string().min(1),
   name: z.string().min(1),
-  trainingSlots: z.int().min(0).max(CHARACTERS_PER_ACCOUNT),
+  trainingSlots: z.int().min(0),
   memberIds: z.array(id),
 });
 
