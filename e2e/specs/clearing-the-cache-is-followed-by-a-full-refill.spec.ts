@@ -17,7 +17,7 @@ test('clearing the cache is followed by a full refill', async ({ muster, page })
   await muster.setOnline(false);
   await settings.press('Clear cache');
   await expect(settings.dialog).toContainText('You are offline');
-  await settings.answer('Clear cache');
+  await settings.answer('Clear');
   await expect(page.getByText('Cache cleared')).toBeVisible();
   await muster.goto('/');
   await expect(row).not.toContainText(/2\.5M|Idle/);

@@ -1,4 +1,3 @@
-import { noop } from 'es-toolkit';
 import type { Core } from '@/bootstrap/core';
 import { compact, deleteAllRows, deleteCachedRows } from '@/db/clearing';
 import { seedGameData } from '@/db/gameData/seed';
@@ -13,8 +12,6 @@ export function clearCache({ db, sync, services }: Core) {
   return whilePaused(sync, async () => {
     await services.files.clearCaches();
     await db.transaction().execute(deleteCachedRows);
-    // Compacting needs free space, and the cache is clear without it.
-    await compact(db).catch(noop);
   });
 }
 

@@ -45,7 +45,7 @@ export function StorageRows() {
         {...clearing}
         title={t('settings.clearCache.title')}
         message={isOnline ? message : t('settings.clearCache.offline', { message })}
-        confirmLabel={t('settings.clearCache.label')}
+        confirmLabel={t('common.clear')}
         onConfirm={clear}
       />
       <ConfirmDialog
