@@ -90,6 +90,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-background-task',
   ],
+  experiments: { reactCompiler: true },
   extra: {
     clientId: setting('EVE_CLIENT_ID'),
     contact: setting('CONTACT_EMAIL'),

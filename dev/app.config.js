@@ -8,5 +8,6 @@ module.exports = {
   scheme: 'muster',
   platforms: ['web', 'ios', 'android'],
   userInterfaceStyle: 'dark',
+  experiments: { reactCompiler: true },
   web: { output: 'single', favicon: '../assets/brand/favicon.png' },
 };

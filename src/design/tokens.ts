@@ -43,14 +43,14 @@ export const gradients = {
 } as const;
 
 /** Stand behind initials until a portrait loads. */
-export const portraitGradients = [
-  ['#3A7D6E', '#1B3A3C'],
-  ['#823C7E', '#40192F'],
-  ['#873E52', '#3E1E1B'],
-  ['#563D8C', '#33183F'],
-  ['#5F7A34', '#263C17'],
-  ['#35639A', '#1A2750'],
-  ['#8A6234', '#42241A'],
+export const portraitGrounds = [
+  '#2C5E57',
+  '#632C59',
+  '#662F39',
+  '#462C69',
+  '#455D26',
+  '#284777',
+  '#684427',
 ] as const;
 
 export const shadows = {

@@ -44,7 +44,7 @@ export function DrawerMenu({ onLeave }: { onLeave(): void }) {
 
   return (
     <SafeAreaView edges={['top', 'bottom', 'left']} role="navigation" style={styles.menu}>
-      <ScrollView contentContainerStyle={styles.entries}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.entries}>
         <DrawerHeader />
         {DESTINATIONS.map(renderEntry)}
       </ScrollView>

@@ -1,5 +1,5 @@
 import { Stack, useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { VisibleContext } from '@/hooks/core';
 import { CrashBoundary } from '../recovery/CrashBoundary';
@@ -9,7 +9,7 @@ import { isDestination } from './destinations';
 /** A screen rests while another covers it, and takes no other with it when it throws. */
 function ScreenShell({ children }: { children: ReactNode }) {
   return (
-    <VisibleContext value={useIsFocused()}>
+    <VisibleContext value={useDeferredValue(useIsFocused())}>
       <CrashBoundary fallback={(retry) => <CrashedScreen onRetry={retry} />}>
         {children}
       </CrashBoundary>

@@ -1,7 +1,6 @@
 import { sumBy } from 'es-toolkit';
-import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, Text, View } from 'react-native';
-import { fontFamilies, palette, portraitGradients, radius, tones } from '@/design/tokens';
+import { fontFamilies, palette, portraitGrounds, radius, tones } from '@/design/tokens';
 import { initialsOf } from '@/features/format';
 import { CountBadge, type CountBadgeProps } from './CountBadge';
 import { CoverImage } from './CoverImage';
@@ -16,9 +15,9 @@ export interface AvatarProps {
   badge?: CountBadgeProps;
 }
 
-function gradientFor(name: string) {
+function groundFor(name: string) {
   const seed = sumBy(Array.from(name), (letter) => letter.charCodeAt(0));
-  return portraitGradients[seed % portraitGradients.length] ?? portraitGradients[0];
+  return portraitGrounds[seed % portraitGrounds.length];
 }
 
 /** A ringed portrait. Screen readers skip it, so the name must be written beside it. */
@@ -26,8 +25,7 @@ export function Avatar({ name, uri, size = 'sm', isActive, badge }: AvatarProps)
   const side = SIZES[size];
   return (
     <View style={[styles.ring, isActive && styles.active, { width: side, height: side }]}>
-      <View aria-hidden style={styles.face}>
-        <LinearGradient colors={gradientFor(name)} style={StyleSheet.absoluteFill} />
+      <View aria-hidden style={[styles.face, { backgroundColor: groundFor(name) }]}>
         <Text allowFontScaling={false} style={[styles.initials, { fontSize: 3 + side * 0.27 }]}>
           {initialsOf(name)}
         </Text>

@@ -6,6 +6,7 @@ import { listItemsOf, type ListItem, type ListSection } from './listItems';
 import { positionOf, RowFrame } from './RowFrame';
 import { SectionLabel } from './SectionLabel';
 import { VStack } from './Stacks';
+import { useHasLasted } from './useHasLasted';
 import { usePageScroll } from './usePageScroll';
 
 export type { ListSection };
@@ -31,6 +32,9 @@ interface GroupedListProps<Row> {
 
 // FlashList would otherwise follow a row to its new place after a sort or a search.
 const STAY_PUT = { disabled: true };
+const FIRST_BATCH = { initialDrawBatchSize: 5 };
+// A new list draws what is on screen first, and the rows beyond it only once that has been shown.
+const BEYOND_SCREEN = { points: 250, after: 250 };
 
 export function GroupedList<Row>({
   sections,
@@ -45,6 +49,7 @@ export function GroupedList<Row>({
   testID,
 }: GroupedListProps<Row>) {
   const items = useMemo(() => listItemsOf(sections), [sections]);
+  const isSettled = useHasLasted(BEYOND_SCREEN.after, items.length);
 
   function renderItem({ item }: { item: ListItem<Row> }) {
     const { lead, rows, tone, trailing, variant } = item.section;
@@ -77,6 +82,8 @@ export function GroupedList<Row>({
       ListHeaderComponent={header ? <VStack style={styles.spaced}>{header}</VStack> : null}
       ListFooterComponent={footer ? <VStack>{footer}</VStack> : null}
       ListEmptyComponent={<View>{empty}</View>}
+      drawDistance={isSettled ? BEYOND_SCREEN.points : 0}
+      overrideProps={FIRST_BATCH}
       maintainVisibleContentPosition={STAY_PUT}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}

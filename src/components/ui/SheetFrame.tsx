@@ -1,5 +1,5 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef, type PropsWithChildren } from 'react';
+import { useCallback, useEffect, useRef, useState, type PropsWithChildren } from 'react';
 import {
   BackHandler,
   Keyboard,
@@ -33,14 +33,17 @@ function ModalLayer({ children }: PropsWithChildren) {
   );
 }
 
+type SheetFrameProps = PropsWithChildren<SheetProps & { isTall?: boolean }>;
+
 /** Opens and closes a bottom sheet from `isOpen`. Its child is one of the library's scrollables. */
-export function SheetFrame({
-  isOpen,
-  onClose,
-  title,
-  isTall,
-  children,
-}: PropsWithChildren<SheetProps & { isTall?: boolean }>) {
+export function SheetFrame(props: SheetFrameProps) {
+  // Most of a screen's sheets are never opened, and so cost it nothing.
+  const [wasOpened, setWasOpened] = useState(false);
+  if (props.isOpen && !wasOpened) setWasOpened(true);
+  return wasOpened ? <MountedSheet {...props} /> : null;
+}
+
+function MountedSheet({ isOpen, onClose, title, isTall, children }: SheetFrameProps) {
   const sheet = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
   const { width } = useWindowDimensions();

@@ -6,6 +6,7 @@ import { t } from '@/i18n';
 import { rowStyles } from './RowContent';
 import { RowGroup } from './RowGroup';
 import { VStack } from './Stacks';
+import { useHasLasted } from './useHasLasted';
 
 const PULSE: CSSAnimationProperties<ViewStyle> = {
   animationName: { from: { opacity: 0.35 }, to: { opacity: 0.9 } },
@@ -14,9 +15,13 @@ const PULSE: CSSAnimationProperties<ViewStyle> = {
   animationIterationCount: 'infinite',
 };
 
+// Most reads answer sooner, and a skeleton would only flash.
+const SHOWN_AFTER = 200;
+
 /** Stands in for rows while they load. */
 export function Skeleton({ rows = 6 }: { rows?: number }) {
   const isStill = useReducedMotion();
+  if (!useHasLasted(SHOWN_AFTER)) return null;
   return (
     <Animated.View
       accessible
