@@ -79,7 +79,11 @@ export async function fetchPage<Data>(
   return { held, data: read?.data };
 }
 
-async function walkOnce<Data>(walk: Walk<Data>, heldPages: HeldPage[]): Promise<Page<Data>[]> {
+async function walkOnce<Data>(
+  walk: Walk<Data>,
+  heldPages: HeldPage[],
+  mayWait: boolean
+): Promise<Page<Data>[]> {
   async function visit(page: number, first?: HeldPage): Promise<Page<Data>> {
     const held = heldPages.find((each) => each.page === page);
     const isFresh =
@@ -94,7 +98,7 @@ async function walkOnce<Data>(walk: Walk<Data>, heldPages: HeldPage[]): Promise<
   const first = await visit(1);
   const { pageCount, expiresAt } = first.held;
   if (pageCount <= 1) return [first];
-  if (expiresAt - walk.job.now() <= SHORTEST_LIFETIME) throw new Postponed(expiresAt);
+  if (mayWait && expiresAt - walk.job.now() <= SHORTEST_LIFETIME) throw new Postponed(expiresAt);
 
   const turns = new PQueue({ concurrency: PAGES_AT_ONCE });
   const pages = [first];
@@ -116,5 +120,8 @@ async function walkOnce<Data>(walk: Walk<Data>, heldPages: HeldPage[]): Promise<
 
 /** Every page of one snapshot. When the snapshot changes mid-walk, starts again, once. */
 export async function walkPages<Data>(walk: Walk<Data>, heldPages: HeldPage[]) {
-  return (await unless(['shifting'], walkOnce(walk, heldPages))) ?? walkOnce(walk, []);
+  // A snapshot about to expire is waited out, unless the last one came as short-lived.
+  const mayWait = !heldPages.some((held) => held.expiresAt - held.receivedAt <= SHORTEST_LIFETIME);
+  const pages = await unless(['shifting'], walkOnce(walk, heldPages, mayWait));
+  return pages ?? walkOnce(walk, [], mayWait);
 }

@@ -1,4 +1,5 @@
 import { sumBy } from 'es-toolkit';
+import { Postponed } from '@/api/failures';
 import { pathOf, type Route, type RouteParams } from '@/api/route';
 import {
   dropPageBodies,
@@ -54,6 +55,37 @@ async function assemble<Data>(walk: Walk<Data>, pages: Page<Data>[]) {
   return shape.readOn?.(whole, { job, params, fetch }) ?? whole;
 }
 
+/** Resolves to the number of rows skipped beyond these pages. */
+async function storePages<Data>(
+  walk: Walk<Data>,
+  resource: Resource<Data>,
+  pages: Page<Data>[],
+  tidy?: (tx: Db) => Promise<void>
+) {
+  const { job, key, params, shape } = walk;
+  const { data, skippedRows } = await assemble(walk, pages);
+  const store =
+    'stage' in resource
+      ? await resource.stage(data, job, params)
+      : (tx: Db) => resource.store(tx, data, job, params);
+  const stored = pages.map(({ held }) => ({ ...held, isStored: 1 as const }));
+  await job.write(async (tx) => {
+    await store(tx);
+    await holdPages(tx, key, stored);
+    await tidy?.(tx);
+    if (shape.onlyAdds || pages.length === 1) await dropPageBodies(tx, key);
+  });
+  return skippedRows;
+}
+
+/** A ledger too long for its rate bucket keeps what came, as the app may be shut before the rest. */
+async function storeSoFar<Data>(walk: Walk<Data>, resource: Resource<Data>) {
+  const waiting = (await listHeldPages(walk.job.db, walk.key))
+    .filter(({ isStored }) => !isStored)
+    .map((held) => ({ held }));
+  if (waiting.length > 0) await storePages(walk, resource, waiting);
+}
+
 /** Brings one resource up to date, whole or not at all. Asks for nothing that has not expired. */
 export async function pull<Data>(
   job: Job,
@@ -67,7 +99,10 @@ export async function pull<Data>(
   const walk = { job, key, route, params, shape: resource.reply };
 
   const heldBefore = await listHeldPages(job.db, key);
-  const pages = await walkPages(walk, heldBefore);
+  const pages = await walkPages(walk, heldBefore).catch(async (error: unknown) => {
+    if (error instanceof Postponed && resource.reply.onlyAdds) await storeSoFar(walk, resource);
+    throw error;
+  });
   const pulled = {
     expiresAt: Math.max(...pages.map(({ held }) => held.expiresAt)),
     skippedRows: sumBy(pages, ({ held }) => held.skippedRows),
@@ -79,21 +114,12 @@ export async function pull<Data>(
     return pulled;
   }
 
-  const { data, skippedRows } = await assemble(walk, pages);
-  const store =
-    'stage' in resource
-      ? await resource.stage(data, job, params)
-      : (tx: Db) => resource.store(tx, data, job, params);
-  const stored = pages.map(({ held }) => ({
-    ...held,
-    pageCount: pages.length,
-    isStored: 1 as const,
+  const counted = pages.map((page) => ({
+    ...page,
+    held: { ...page.held, pageCount: pages.length },
   }));
-  await job.write(async (tx) => {
-    await store(tx);
-    await holdPages(tx, key, stored);
+  const skippedRows = await storePages(walk, resource, counted, async (tx) => {
     if (heldBefore.length > 0 || pages.length > 1) await releasePages(tx, key, pages.length);
-    if (resource.reply.onlyAdds || pages.length === 1) await dropPageBodies(tx, key);
   });
   return { ...pulled, skippedRows: pulled.skippedRows + skippedRows };
 }
