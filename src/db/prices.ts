@@ -1,14 +1,26 @@
 import { idList, upsertRows } from './bulk';
 import type { Db, Tables } from './tables';
 
-export async function replacePrices(db: Db, prices: Tables['prices'][]) {
-  // The market is never empty: such a reply would only zero everyone's wealth.
-  if (prices.length === 0) return;
-  const priced = idList(prices.map(({ typeId }) => typeId));
-  await db.deleteFrom('prices').where('typeId', 'not in', priced).execute();
+type Price = Tables['prices'];
+
+export async function readPrice(db: Db, typeId: number) {
+  const priced = db.selectFrom('prices').select('price').where('typeId', '=', typeId);
+  return (await priced.executeTakeFirst())?.price;
+}
+
+export async function hasPrices(db: Db) {
+  const { edition } = await db.selectFrom('priceList').selectAll().executeTakeFirstOrThrow();
+  return edition > 0;
+}
+
+export async function updatePrices(db: Db, prices: Price[]) {
   await upsertRows(db, 'prices', ['typeId'], prices);
   await db
     .updateTable('priceList')
     .set((column) => ({ edition: column('edition', '+', 1) }))
     .execute();
+}
+
+export async function dropPricesBut(db: Db, typeIds: number[]) {
+  await db.deleteFrom('prices').where('typeId', 'not in', idList(typeIds)).execute();
 }
