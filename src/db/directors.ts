@@ -11,9 +11,6 @@ export async function listDirectors(db: Db) {
     .innerJoin('characters', 'characters.id', 'directors.characterId')
     .leftJoin('roles', 'roles.characterId', 'characters.id')
     .leftJoin('affiliations', 'affiliations.characterId', 'characters.id')
-    .leftJoin('sectionStatuses', (join) =>
-      join.onRef('sectionStatuses.ownerId', '=', 'characters.id').on('sectionId', '=', 'roles')
-    )
     .select([
       'directors.characterId',
       'directors.corporationId',
@@ -22,7 +19,6 @@ export async function listDirectors(db: Db) {
       'characters.isSignedOut',
       'roles.isDirector',
       'affiliations.corporationId as currentCorporationId',
-      'sectionStatuses.confirmedAt as rolesConfirmedAt',
     ])
     .orderBy('characters.id')
     .execute();
@@ -41,6 +37,15 @@ export async function markDirectorRefused(db: Db, characterId: number, refusedAt
     .updateTable('directors')
     .set({ refusedAt })
     .where('characterId', '=', characterId)
+    .execute();
+}
+
+export async function forgiveRefusal(db: Db, characterId: number) {
+  await db
+    .updateTable('directors')
+    .set({ refusedAt: null })
+    .where('characterId', '=', characterId)
+    .where('refusedAt', 'is not', null)
     .execute();
 }
 

@@ -1,5 +1,6 @@
 import { MOST_CHARACTERS, type RosterCharacter } from '@/features/roster/character';
 import { upsertRows } from './bulk';
+import { forgiveRefusal } from './directors';
 import { deleteOwner } from './owners';
 import { forgiveFailures } from './sync/sectionStatuses';
 import type { Db } from './tables';
@@ -58,11 +59,7 @@ export async function enrolCharacter(
   const character = { id, ownerHash, scopes: scopes.join(' '), sortIndex, isSignedOut: false };
   await upsertRows(db, 'owners', ['id'], [{ id, kind: 'character', name }]);
   await upsertRows(db, 'characters', ['id'], [character]);
-  await db
-    .updateTable('directors')
-    .set({ refusedAt: null })
-    .where('characterId', '=', id)
-    .execute();
+  await forgiveRefusal(db, id);
   await forgiveFailures(db, id);
   return known ? 'renewed' : 'added';
 }

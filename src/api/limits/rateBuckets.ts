@@ -1,4 +1,5 @@
 import { sumBy } from 'es-toolkit';
+import { isOver } from '@/features/sync/sectionStatus';
 import { HOUR, MINUTE, SECOND, type Clock } from '@/features/time';
 import { Postponed } from '../failures';
 import { numberHeader, type HttpReply } from '../host';
@@ -11,7 +12,7 @@ interface Bucket {
   /** Oldest first. Each comes back one window after it was spent. */
   spends: { at: number; cost: number }[];
   inFlight: number;
-  closedUntil: number;
+  closure: { from: number; until: number };
 }
 
 function statedLimit(reply: HttpReply) {
@@ -26,8 +27,9 @@ function tokensLeft(bucket: Bucket, now: number) {
 }
 
 function opensAt(bucket: Bucket, now: number) {
-  if (tokensLeft(bucket, now) >= USUAL_COST) return bucket.closedUntil;
-  return Math.max(bucket.closedUntil, (bucket.spends[0]?.at ?? now) + bucket.window);
+  const closedUntil = isOver(bucket.closure, now) ? 0 : bucket.closure.until;
+  if (tokensLeft(bucket, now) >= USUAL_COST) return closedUntil;
+  return Math.max(closedUntil, (bucket.spends[0]?.at ?? now) + bucket.window);
 }
 
 function record(bucket: Bucket, reply: HttpReply, now: number) {
@@ -48,7 +50,8 @@ export function createRateBuckets(clock: Clock) {
 
   function bucketOf(path: string, characterId: number | undefined): Bucket {
     const key = `${groups.get(path) ?? path} ${characterId}`;
-    const unknown = { limit: Infinity, window: 0, spends: [], inFlight: 0, closedUntil: 0 };
+    const closure = { from: 0, until: 0 };
+    const unknown = { limit: Infinity, window: 0, spends: [], inFlight: 0, closure };
     const bucket = buckets.get(key) ?? unknown;
     buckets.set(key, bucket);
     return bucket;
@@ -72,8 +75,9 @@ export function createRateBuckets(clock: Clock) {
 
     // 520 is the game server's own "slow down".
     if (reply.status === 429 || reply.status === 520) {
-      bucket.closedUntil = clock.now() + (numberHeader(reply, 'retry-after') || 60) * SECOND;
-      throw new Postponed(bucket.closedUntil);
+      const wait = (numberHeader(reply, 'retry-after') || 60) * SECOND;
+      bucket.closure = { from: clock.now(), until: clock.now() + wait };
+      throw new Postponed(bucket.closure.until);
     }
     record(bucket, reply, clock.now());
     return reply;

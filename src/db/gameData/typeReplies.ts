@@ -40,19 +40,22 @@ export async function releaseTypeReplies(db: Db) {
 /** Hulls and skills that the game has not confirmed for a month, the longest unread first. */
 export function listTypesToReread(db: Db, now: number, limit: number) {
   const dueAt = sql<number>`coalesce(held.expiresAt, 0)`;
-  return db
-    .selectFrom('itemTypes')
-    .leftJoin('heldPages as held', (join) =>
-      join.on('held.ownerId', '=', NOBODY).on('held.path', '=', sql<string>`${PATH} || id`)
-    )
-    .select(['id', 'held.etag'])
-    .where('categoryId', 'in', LISTED_CATEGORIES)
-    .where(dueAt, '<=', now)
-    .where(isNotMissed('type', 'itemTypes.id'))
-    .orderBy(dueAt)
-    .orderBy('isPublished', 'desc')
-    .orderBy('categoryId')
-    .orderBy('id')
-    .limit(limit)
-    .execute();
+  return (
+    db
+      .selectFrom('itemTypes')
+      .leftJoin('heldPages as held', (join) =>
+        join.on('held.ownerId', '=', NOBODY).on('held.path', '=', sql<string>`${PATH} || id`)
+      )
+      .select(['id', 'held.etag'])
+      .where('categoryId', 'in', LISTED_CATEGORIES)
+      // No wait is twice the usual, unless the clock was set back during it.
+      .where((where) => where(dueAt, '<=', now).or(dueAt, '>', now + 2 * REREAD_AFTER))
+      .where(isNotMissed('type', 'itemTypes.id'))
+      .orderBy(dueAt)
+      .orderBy('isPublished', 'desc')
+      .orderBy('categoryId')
+      .orderBy('id')
+      .limit(limit)
+      .execute()
+  );
 }

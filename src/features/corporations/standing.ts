@@ -7,8 +7,8 @@ export interface DirectorFacts {
   isSignedOut: 0 | 1;
   isDirector: 0 | 1 | null;
   currentCorporationId: number | null;
+  /** Null again once their roles have next been checked. */
   refusedAt: number | null;
-  rolesConfirmedAt: number | null;
 }
 
 export type DirectorStanding =
@@ -20,12 +20,12 @@ export function holdsCorporationScopes(scopes: string): boolean {
 
 /** Only an acting director's token is sent to the corporation's routes. */
 export function standingOf(director: DirectorFacts): DirectorStanding {
-  const { corporationId, currentCorporationId, refusedAt, rolesConfirmedAt } = director;
+  const { corporationId, currentCorporationId, refusedAt } = director;
   if ((currentCorporationId ?? corporationId) !== corporationId) return 'left';
   if (director.isDirector === 0) return 'demoted';
   if (director.isSignedOut) return 'signedOut';
   if (!holdsCorporationScopes(director.scopes)) return 'missingScopes';
   // The game refuses a demoted director up to an hour before their roles say why.
-  if (refusedAt !== null && refusedAt >= (rolesConfirmedAt ?? 0)) return 'refused';
+  if (refusedAt !== null) return 'refused';
   return 'acting';
 }

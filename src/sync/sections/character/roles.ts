@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { replaceRows } from '@/db/bulk';
+import { forgiveRefusal } from '@/db/directors';
 import { single } from '../../replyShapes';
-import { sectionOf } from '../../section';
+import { sectionOf, type Section } from '../../section';
 
-export const roles = sectionOf({
+const heldRoles = sectionOf({
   id: 'roles',
   label: 'sync.sections.roles',
   tier: 'details',
@@ -21,3 +22,13 @@ export const roles = sectionOf({
   ),
   store: (tx, row, { owner }) => replaceRows(tx, 'roles', { characterId: owner.id }, [row]),
 });
+
+/** A director whom the game has refused is tried again after each check of their roles. */
+export const roles: Section = {
+  ...heldRoles,
+  async run(job) {
+    const pulls = await heldRoles.run(job);
+    await job.write((tx) => forgiveRefusal(tx, job.owner.id));
+    return pulls;
+  },
+};
