@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import { sql } from 'kysely';
 import { enrolCharacter, readRoster } from '@/db/roster';
 import { CHARACTER_SCOPES } from '@/features/signIn/scopes';
 import { HOUR } from '@/features/time';
@@ -66,6 +67,14 @@ test('the 101st character is refused and leaves no token', async () => {
   }
 
   expect(await app.signIn(pilot)).toMatchObject({ fault: 'rosterFull' });
+  expect(app.services.secrets.items.size).toBe(0);
+});
+
+test('a character that could not be saved leaves no token', async () => {
+  const { app, pilot } = await launchWithNewcomer();
+  await sql`pragma query_only = on`.execute(app.db);
+
+  expect(await app.signIn(pilot)).toMatchObject({ fault: 'storage' });
   expect(app.services.secrets.items.size).toBe(0);
 });
 

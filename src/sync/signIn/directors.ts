@@ -1,4 +1,3 @@
-import type { GameApi } from '@/api/gameApi';
 import {
   deleteDirector,
   findSolelyDirectedCorporation,
@@ -40,15 +39,12 @@ export async function checkCandidate({ db, sync }: Tools, characterId: number) {
 
 /** Links the candidate, if it is they who came back from the sign-in and they still qualify. */
 export async function completeRegistration(
-  { api, db, sync }: Tools & { api: GameApi },
+  { db, sync }: Tools,
   candidateId: number,
   returned: SignedInCharacter
 ): Promise<Obstacle | null> {
   const { characterId, name: returnedName } = returned;
-  if (!(await readCandidate(db, characterId))) {
-    await api.logins.forget(characterId);
-    return { reason: 'stranger', returnedName };
-  }
+  if (!(await readCandidate(db, characterId))) return { reason: 'stranger', returnedName };
   await db.transaction().execute((tx) => enrolCharacter(tx, returned));
   if (characterId !== candidateId) return { reason: 'otherCharacter', returnedName };
 

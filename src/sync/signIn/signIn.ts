@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { Failure } from '@/api/failures';
 import type { GameApi } from '@/api/gameApi';
 import type { Services } from '@/bootstrap/services';
-import { enrolCharacter, type SignedInCharacter } from '@/db/roster';
+import { enrolCharacter, listCharacterIds, type SignedInCharacter } from '@/db/roster';
 import type { Db } from '@/db/tables';
 import type {
   FailedRegistration,
@@ -35,7 +35,7 @@ export function createSignIn(services: Services, api: GameApi, db: Db, sync: Sch
   const saved = pendingSignInIn(services.secrets);
   // Android delivers a callback twice, from the browser and as a link, but a code is good once.
   const finishing = new Map<string, Promise<SignInOutcome>>();
-  const tools = { api, db, sync };
+  const tools = { db, sync };
   const registration = createStore<{ failure: FailedRegistration | null }>(() => ({
     failure: null,
   }));
@@ -43,12 +43,20 @@ export function createSignIn(services: Services, api: GameApi, db: Db, sync: Sch
   async function enrol(identity: SignedInCharacter, intent: SignInIntent): Promise<SignInOutcome> {
     const { characterId, name } = identity;
     const kind = await db.transaction().execute((tx) => enrolCharacter(tx, identity));
-    if (kind === 'rosterFull') {
-      await api.logins.forget(characterId);
-      return { kind: 'failed', fault: kind, intent };
-    }
+    if (kind === 'rosterFull') return { kind: 'failed', fault: kind, intent };
     void sync.refresh({ ownerIds: kind === 'added' ? [characterId] : null });
     return { kind, characterId, name, intent };
+  }
+
+  async function register(
+    identity: SignedInCharacter,
+    intent: Exclude<SignInIntent, { kind: 'add' }>
+  ): Promise<SignInOutcome> {
+    const { characterId, name } = identity;
+    const obstacle = await completeRegistration(tools, intent.characterId, identity);
+    void sync.refresh();
+    if (obstacle) return { kind: 'failed', fault: 'refused', obstacle, intent };
+    return { kind: 'renewed', characterId, name, intent };
   }
 
   async function redeem(callbackUrl: string, pending: PendingSignIn): Promise<SignInOutcome> {
@@ -63,15 +71,17 @@ export function createSignIn(services: Services, api: GameApi, db: Db, sync: Sch
 
     await saved.clear();
     const grant = await api.exchangeCode(code, pending.verifier);
-    // This sign-in may have killed the character's old token, so the new one is saved first.
-    await api.logins.adopt(grant);
-    if (intent.kind !== 'registerDirector') return enrol(grant.identity, intent);
-
-    const { characterId, name } = grant.identity;
-    const obstacle = await completeRegistration(tools, intent.characterId, grant.identity);
-    void sync.refresh();
-    if (obstacle) return { kind: 'failed', fault: 'refused', obstacle, intent };
-    return { kind: 'renewed', characterId, name, intent };
+    const { identity } = grant;
+    try {
+      // This sign-in may have killed the character's old token, so the new one is saved first.
+      await api.logins.adopt(grant);
+      return await (intent.kind === 'registerDirector'
+        ? register(identity, intent)
+        : enrol(identity, intent));
+    } finally {
+      const isOnRoster = (await listCharacterIds(db)).includes(identity.characterId);
+      if (!isOnRoster) await api.logins.forget(identity.characterId);
+    }
   }
 
   function finish(callbackUrl: string, pending: PendingSignIn) {
