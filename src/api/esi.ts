@@ -8,6 +8,7 @@ import type { ErrorBudget } from './limits/errorBudget';
 import { createOutageWatch } from './limits/outage';
 import { createRateBuckets } from './limits/rateBuckets';
 import type { Logins } from './logins';
+import { errorIn } from './replyBody';
 import { pathOf, type Route, type RouteParams } from './route';
 
 // The last date that still has the static routes from which Muster tops up its game data.
@@ -24,7 +25,7 @@ export interface EsiRequest {
   characterId?: number;
   etag?: string | null;
   priority?: number;
-  /** Called as the request's turn comes. Throw to drop it. */
+  /** Called as the request's turn comes, and before a token is rotated for it. Throw to drop it. */
   beforeSend?(): void;
 }
 
@@ -48,6 +49,8 @@ function problemWith(reply: HttpReply): Problem {
   if (reply.status >= 500) return 'server';
   if (lacksScope(reply)) return 'missingScope';
   if (refusesToken(reply)) return 'signInService';
+  // A gateway's own page, such as `404 page not found`, says nothing of what was asked for.
+  if (errorIn(reply.text) === null) return 'server';
   if (reply.status === 403) return 'forbidden';
   return reply.status === 404 ? 'notFound' : 'rejected';
 }
@@ -107,7 +110,8 @@ export function createEsi(send: Send, logins: Logins, budget: ErrorBudget, clock
     // No token is rotated for a request that could not be sent anyway.
     throwIfBudgetLow();
     if (outage.isSuspected()) await outage.throwIfDown();
-    const token = await unless(['unreachable'], logins.accessToken(characterId));
+    const accessToken = () => logins.accessToken(characterId, request.beforeSend);
+    const token = await unless(['unreachable'], accessToken());
     if (!token) {
       await outage.throwIfDown();
       throw new Failure('signInService');
@@ -115,7 +119,7 @@ export function createEsi(send: Send, logins: Logins, budget: ErrorBudget, clock
     const reply = await sendInTurn(route, request, token);
     if (!refusesToken(reply)) return reply;
     logins.discard(characterId, token);
-    return sendInTurn(route, request, await logins.accessToken(characterId));
+    return sendInTurn(route, request, await accessToken());
   }
 
   return {
@@ -124,7 +128,9 @@ export function createEsi(send: Send, logins: Logins, budget: ErrorBudget, clock
       const reply = await (route.scope && request.characterId
         ? sendSigned(route, request, request.characterId)
         : sendInTurn(route, request));
-      if (reply.status >= 400) throw new Failure(problemWith(reply), reply.status);
+      if (reply.status >= 400) {
+        throw new Failure(problemWith(reply), reply.status, errorIn(reply.text));
+      }
       const receivedAt = clock.now();
       return {
         text: reply.status === 304 ? null : reply.text,

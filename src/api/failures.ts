@@ -4,7 +4,9 @@ import type { Hold, Problem } from '@/features/sync/problems';
 export class Failure extends Error {
   constructor(
     readonly problem: Problem,
-    readonly status: number | null = null
+    readonly status: number | null = null,
+    /** The game's own words. */
+    readonly detail: string | null = null
   ) {
     super(status === null ? problem : `${problem} (${status})`);
   }

@@ -1,8 +1,8 @@
-import { difference, noop } from 'es-toolkit';
+import { attempt, difference, noop } from 'es-toolkit';
 import PQueue from 'p-queue';
 import { MINUTE, SECOND, type Clock } from '@/features/time';
 import { Failure, isFailure } from './failures';
-import type { Grant, Sso } from './sso';
+import type { Grant, Sso, Tokens } from './sso';
 import type { TokenVault } from './tokenVault';
 
 const RENEW_WITHIN = MINUTE;
@@ -12,8 +12,8 @@ const RENEWALS_AT_ONCE = 4;
 const FAILURE_SHARED_FOR = 20 * SECOND;
 
 interface Login {
-  grant?: Grant;
-  renewal?: Promise<string>;
+  grant?: Tokens;
+  renewal?: Promise<string | null>;
   failure?: { error: unknown; at: number };
 }
 
@@ -57,23 +57,23 @@ export function createLogins({ sso, vault, clock, onSignedOut }: LoginsOptions) 
     }
   }
 
-  async function renew(characterId: number, login: Login): Promise<string> {
-    try {
-      const token = await renewals.add(() => rotate(characterId, login));
-      return token ?? (await accessToken(characterId));
-    } finally {
-      login.renewal = undefined;
-    }
-  }
-
-  async function accessToken(characterId: number): Promise<string> {
+  /** `throwIfUnwanted` is asked as a rotation's turn comes, so that none is risked for nobody. */
+  async function accessToken(characterId: number, throwIfUnwanted = noop): Promise<string> {
+    throwIfUnwanted();
     const login = logins.get(characterId) ?? {};
     logins.set(characterId, login);
     const { grant, failure } = login;
     if (grant && grant.accessExpiresAt - clock.now() >= RENEW_WITHIN) return grant.accessToken;
     if (failure && Math.abs(clock.now() - failure.at) < FAILURE_SHARED_FOR) throw failure.error;
-    login.renewal ??= renew(characterId, login);
-    return login.renewal;
+
+    async function takeTurn() {
+      const [isUnwanted] = attempt(throwIfUnwanted);
+      return isUnwanted ? null : rotate(characterId, login);
+    }
+    login.renewal ??= renewals
+      .add(takeTurn, { throwOnTimeout: true })
+      .finally(() => (login.renewal = undefined));
+    return (await login.renewal) ?? accessToken(characterId, throwIfUnwanted);
   }
 
   async function forget(characterId: number) {

@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 import { Failure } from './failures';
 
@@ -18,21 +19,26 @@ export function readBody<T>(schema: z.ZodType<T>, text: string | null): T {
   }
 }
 
-export interface RowsRead<Row> {
-  rows: Row[];
-  skippedRows: number;
+const errorBody = z.object({ error: z.string() });
+
+/** What the game says went wrong. Null when the body is not the game's. */
+export const errorIn = (text: string) => attempt(() => readBody(errorBody, text).error)[1];
+
+/** A list, less its odd rows. A list with nothing but odd rows is no list at all. */
+export function rowsOf<Row>(schema: z.ZodType<Row>) {
+  return z
+    .custom<unknown[]>(Array.isArray)
+    .transform((given) => {
+      const rows: Row[] = [];
+      for (const candidate of given) {
+        const result = schema.safeParse(candidate);
+        if (result.success) rows.push(result.data);
+      }
+      return { rows, skippedRows: given.length - rows.length };
+    })
+    .refine(({ rows, skippedRows }) => rows.length > 0 || skippedRows === 0);
 }
 
-const anyList = z.custom<unknown[]>(Array.isArray);
-
-/** Reads a list, skipping odd rows. A list with nothing but odd rows is no list at all. */
-export function readRows<Row>(schema: z.ZodType<Row>, text: string | null): RowsRead<Row> {
-  const given = readBody(anyList, text);
-  const rows: Row[] = [];
-  for (const candidate of given) {
-    const result = schema.safeParse(candidate);
-    if (result.success) rows.push(result.data);
-  }
-  if (rows.length === 0 && given.length > 0) throw new Failure('malformed');
-  return { rows, skippedRows: given.length - rows.length };
+export function readRows<Row>(schema: z.ZodType<Row>, text: string | null) {
+  return readBody(rowsOf(schema), text);
 }

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { SECOND, type Clock } from '@/features/time';
 import { Failure } from './failures';
 import type { HttpReply, Send } from './host';
-import { readBody } from './replyBody';
+import { errorIn, readBody } from './replyBody';
 
 export interface Identity {
   characterId: number;
@@ -13,16 +13,19 @@ export interface Identity {
   scopes: string[];
 }
 
-export interface Grant {
-  identity: Identity;
+export interface Tokens {
   accessToken: string;
   accessExpiresAt: number;
   refreshToken: string;
 }
 
+export interface Grant extends Tokens {
+  identity: Identity;
+}
+
 export interface Sso {
   exchangeCode(code: string, verifier: string): Promise<Grant>;
-  refresh(refreshToken: string): Promise<Grant>;
+  refresh(refreshToken: string): Promise<Tokens>;
   revoke(refreshToken: string): Promise<void>;
 }
 
@@ -53,7 +56,7 @@ function identityIn(accessToken: string): Identity {
 }
 
 function refusalIn({ status, text }: HttpReply): Failure {
-  const [, error] = attempt(() => readBody(z.object({ error: z.string() }), text).error);
+  const error = errorIn(text);
   if (status < 500 && (error === 'invalid_grant' || error === 'invalid_token')) {
     return new Failure('signedOut', status);
   }
@@ -70,12 +73,11 @@ export function createSso(send: Send, clientId: string | null, clock: Clock): Ss
     });
   }
 
-  async function requestGrant(form: Record<string, string>): Promise<Grant> {
+  async function requestTokens(form: Record<string, string>): Promise<Tokens> {
     const reply = await post('/v2/oauth/token', form);
     if (reply.status !== 200) throw refusalIn(reply);
     const tokens = readBody(tokenReply, reply.text);
     return {
-      identity: identityIn(tokens.access_token),
       accessToken: tokens.access_token,
       accessExpiresAt: clock.now() + tokens.expires_in * SECOND,
       refreshToken: tokens.refresh_token,
@@ -83,9 +85,12 @@ export function createSso(send: Send, clientId: string | null, clock: Clock): Ss
   }
 
   return {
-    exchangeCode: (code, verifier) =>
-      requestGrant({ grant_type: 'authorization_code', code, code_verifier: verifier }),
-    refresh: (token) => requestGrant({ grant_type: 'refresh_token', refresh_token: token }),
+    async exchangeCode(code, verifier) {
+      const form = { grant_type: 'authorization_code', code, code_verifier: verifier };
+      const tokens = await requestTokens(form);
+      return { ...tokens, identity: identityIn(tokens.accessToken) };
+    },
+    refresh: (token) => requestTokens({ grant_type: 'refresh_token', refresh_token: token }),
     async revoke(token) {
       await post('/v2/oauth/revoke', { token_type_hint: 'refresh_token', token });
     },

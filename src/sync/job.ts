@@ -1,4 +1,5 @@
 import type { EsiReply, EsiRequest } from '@/api/esi';
+import { Failure } from '@/api/failures';
 import type { GameApi } from '@/api/gameApi';
 import type { Killboard } from '@/api/killboard';
 import type { Route } from '@/api/route';
@@ -77,11 +78,16 @@ export async function openJob(
         ...request,
         params: { ...ownerParams(owner), ...request?.params },
       }),
-    write: (work) =>
-      db.transaction().execute((tx) => {
-        throwIfCancelled();
-        return work(tx);
-      }),
+    async write(work) {
+      try {
+        return await db.transaction().execute((tx) => {
+          throwIfCancelled();
+          return work(tx);
+        });
+      } catch (error) {
+        throw error instanceof Cancelled ? error : new Failure('storage');
+      }
+    },
   };
 }
 

@@ -27,10 +27,16 @@ interface MoreReplies {
   fetch(query: RouteParams): Promise<string | null>;
 }
 
-/** A reply that is one value. */
-export function single<Data>(schema: z.ZodType<Data>): ReplyShape<Data> {
+/** A reply that is one value. Where it holds `rowsOf` something, `skippedIn` counts the odd ones. */
+export function single<Data>(
+  schema: z.ZodType<Data>,
+  skippedIn?: (data: Data) => number
+): ReplyShape<Data> {
   return {
-    read: (text) => ({ data: readBody(schema, text), skippedRows: 0 }),
+    read(text) {
+      const data = readBody(schema, text);
+      return { data, skippedRows: skippedIn?.(data) ?? 0 };
+    },
     merge: ([only]) => only as Data,
   };
 }

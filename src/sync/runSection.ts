@@ -45,7 +45,7 @@ async function statusAfter(
   }
   // The character's own row says so, and nothing is wrong with this section.
   if (isFailure(error, 'signedOut')) return { ...before, wakesWhenDue: false };
-  const { problem, status } = error instanceof Failure ? error : new Failure('storage');
+  const { problem, status } = error instanceof Failure ? error : new Failure('unexpected');
   return afterFailure(before, { problem, httpStatus: status }, now);
 }
 

@@ -117,3 +117,21 @@ test('a character signed out while a retry is waiting comes to rest', async () =
 
   expect(await readRoster(app.db)).toMatchObject([{ isSignedOut: 1 }]);
 });
+
+test('once a sync is cancelled, no further token is rotated for it', async () => {
+  const app = await launch({ pilots: Array.from({ length: 10 }, () => aPilot()) });
+  await app.advance(HOUR);
+  app.standIn.log.length = 0;
+  const release = app.standIn.faults.add({ match: { service: 'sso' }, effect: { hang: true } });
+  void app.core.sync.refresh();
+  await eventually(() => expect(app.requests(TOKEN)).toHaveLength(4));
+
+  await app.core.sync.interrupt(async () => {
+    release();
+    await app.settled();
+  });
+  expect(app.requests(TOKEN)).toHaveLength(4);
+
+  await app.sync();
+  expect(app.requests(TOKEN).map(({ status }) => status)).toEqual(Array(10).fill(200));
+});

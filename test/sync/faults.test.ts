@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { readRoster } from '@/db/roster';
 import { readStatus } from '@/db/sync/sectionStatuses';
 import { hasFailed } from '@/features/sync/sectionStatus';
@@ -42,6 +43,21 @@ test('one route failing for days leaves everything else fresh, and recovers', as
   mend();
   await app.syncAfter(MINUTE);
   expect(await problemsIn(app)).toEqual([]);
+});
+
+test('only a failed write is blamed on the device’s storage', async () => {
+  const pilot = aPilot();
+  const app = await launch({ pilots: [pilot] });
+  await sql`drop table skillTotals`.execute(app.db);
+  jest.spyOn(app.core.api.killboard, 'listPage').mockRejectedValue(new TypeError());
+  pilot.skills.total_sp += 1;
+
+  await app.syncAfter(2 * MINUTE);
+
+  expect(await problemsIn(app)).toMatchObject([
+    { sectionId: 'killboard', problem: 'unexpected' },
+    { sectionId: 'skills', problem: 'storage' },
+  ]);
 });
 
 test('a pilot who flies nothing has no ship and no error', async () => {

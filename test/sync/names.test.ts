@@ -62,3 +62,64 @@ test('closed structures are asked for ten a minute', async () => {
   await app.advance(3 * MINUTE);
   expect(app.requests(/structures/)).toHaveLength(25);
 });
+
+test.each([{ status: 404 }, { status: 400 }, { status: 404, notJson: true }])(
+  'a lookup that meets %j gives up on no id, and is not halved',
+  async (effect) => {
+    const app = await launch({ names: [party(91000001, 'Ada'), party(91000003, 'Cy')] });
+    const mend = app.standIn.faults.add({ match: { path: /names/ }, effect });
+
+    await mention(app.db, { parties: [91000001, 91000003] });
+    await app.settled();
+    expect(app.requests(/names/)).toHaveLength(1);
+
+    mend();
+    await app.syncAfter(15 * MINUTE);
+    expect((await app.rows('names')).map(({ name }) => name)).toEqual(['Ada', 'Cy']);
+  }
+);
+
+test('a type that the lookup refuses is named by its own route', async () => {
+  const extraTypes = [{ type_id: 99_001, name: 'Novelty', group_id: 18, published: true }];
+  const app = await launch({ extraTypes });
+  const body = { error: 'Ensure all IDs are valid before resolving.' };
+  app.standIn.faults.add({ match: { path: /names/ }, effect: { status: 404, body } });
+
+  await mention(app.db, { types: [99_001] });
+  await app.settled();
+  await app.sync();
+
+  const type = app.db.selectFrom('itemTypes').select('name').where('id', '=', 99_001);
+  expect(await type.execute()).toEqual([{ name: 'Novelty' }]);
+});
+
+const openStructures = (count) =>
+  range(STRUCTURE, STRUCTURE + count).map((id) => ({
+    id,
+    name: `Keep ${id - STRUCTURE}`,
+    solar_system_id: JITA,
+    owner_id: 1,
+    access: 'everyone',
+  }));
+
+const structureNames = (app) =>
+  app.db.selectFrom('places').select('name').where('id', '>=', STRUCTURE).execute();
+
+test.each([{ status: 500 }, { notJson: true }])(
+  'a structure that keeps answering %j holds up no other, and is named once it recovers',
+  async (effect) => {
+    const pilot = aPilot();
+    const app = await launch({ pilots: [pilot], structures: openStructures(3) });
+    const mend = app.standIn.faults.add({ match: { path: new RegExp(`${STRUCTURE}$`) }, effect });
+
+    await mention(app.db, { places: range(STRUCTURE, STRUCTURE + 3) }, pilot.id);
+    await app.settled();
+    await app.advance(DAY);
+    expect(await structureNames(app)).toEqual([{ name: 'Keep 1' }, { name: 'Keep 2' }]);
+    expect(app.requests(/structures/).length).toBeLessThan(10);
+
+    mend();
+    await app.sync();
+    expect(await structureNames(app)).toHaveLength(3);
+  }
+);

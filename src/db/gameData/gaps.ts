@@ -1,9 +1,10 @@
+import { uniqBy } from 'es-toolkit';
 import { CATEGORY } from '@/features/gameData/ids';
-import { isStationId } from '@/features/ids';
+import { FIRST_PARTY_ID, isStationId } from '@/features/ids';
 import type { Db } from '../tables';
 import { isNotMissed } from './staticRoutes';
 
-/** Types that are listed but absent, or known by name alone. Skills lead, as hulls need them. */
+/** Types that are listed but absent, only named, or nameless. Skills lead, as hulls need them. */
 export async function listTypeGaps(db: Db, limit: number) {
   const listed = await db
     .selectFrom('wantedTypes')
@@ -20,7 +21,15 @@ export async function listTypeGaps(db: Db, limit: number) {
     .where(isNotMissed('type', 'itemTypes.id'))
     .limit(limit - listed.length)
     .execute();
-  return [...listed, ...named];
+  const nameless = await db
+    .selectFrom('wantedNames')
+    .select('id')
+    .where('id', '<', FIRST_PARTY_ID)
+    .where('isRefused', '=', 1)
+    .where('id', 'not in', db.selectFrom('itemTypes').select('id'))
+    .where(isNotMissed('type', 'wantedNames.id'))
+    .execute();
+  return uniqBy([...listed, ...named, ...nameless], ({ id }) => id).slice(0, limit);
 }
 
 export async function listStationGaps(db: Db, limit: number) {

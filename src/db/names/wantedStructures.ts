@@ -1,3 +1,4 @@
+import { sql, type SqlBool } from 'kysely';
 import { upsertRows } from '../bulk';
 import type { Db, Tables } from '../tables';
 
@@ -6,19 +7,27 @@ export interface WantedStructure {
   characterId: number;
 }
 
-/** A structure that nobody has been told of since `since`, and a character who has not asked. */
-export function nextWantedStructure(db: Db, since: number): Promise<WantedStructure | undefined> {
+/**
+ * A structure that nobody has been told of between these times, and a character who has not asked.
+ * A time past `to` was noted on a clock that has since been set back.
+ */
+export function nextWantedStructure(
+  db: Db,
+  from: number,
+  to: number
+): Promise<WantedStructure | undefined> {
+  const isRecent = sql<SqlBool>`coalesce(askedAt, 0) > ${from} and askedAt <= ${to}`;
   const answered = db
     .selectFrom('wantedStructures')
     .select('structureId')
-    .where('askedAt', '>', since)
+    .where(isRecent)
     .where('isRefused', '=', 0);
   return db
     .selectFrom('wantedStructures')
     .innerJoin('characters', 'characters.id', 'characterId')
     .select(['structureId', 'characterId'])
     .where('isSignedOut', '=', 0)
-    .where((where) => where('askedAt', 'is', null).or('askedAt', '<=', since))
+    .where(sql<SqlBool>`not (${isRecent})`)
     .where('structureId', 'not in', answered)
     .orderBy('askedAt')
     .limit(1)

@@ -6,6 +6,7 @@ export type Problem =
   | 'malformed'
   | 'shifting'
   | 'storage'
+  | 'unexpected'
   | 'signedOut'
   | 'missingScope'
   | 'wrongClientId'
@@ -25,6 +26,7 @@ const PASSING: readonly Problem[] = [
   'signInService',
   'shifting',
   'storage',
+  'unexpected',
 ];
 
 /** Whether the same request may well succeed in a minute. */

@@ -1,5 +1,6 @@
 import { chunk, keyBy } from 'es-toolkit';
 import { z } from 'zod';
+import { givenName } from '@/api/givenName';
 import { id } from '@/api/replyBody';
 import type { Route } from '@/api/route';
 import {
@@ -33,7 +34,7 @@ const routes: Record<OwnerKind, Route> = {
 };
 
 const row = z
-  .object({ item_id: id, name: z.string().trim() })
+  .object({ item_id: id, name: givenName })
   .transform(({ item_id, name }) => ({ itemId: item_id, name: UNNAMED.includes(name) ? null : name }));
 
 async function askNames(job: Job, items: { itemId: number; typeId: number }[]) {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, maybe, time } from '@/api/replyBody';
+import { id, maybe, rowsOf, time } from '@/api/replyBody';
 import { replaceRows } from '@/db/bulk';
 import { mention } from '@/db/names/mentions';
 import { single } from '../../replyShapes';
@@ -8,7 +8,7 @@ import { sectionOf } from '../../section';
 const cloneSheet = z.object({
   home_location: maybe(z.object({ location_id: maybe(id) })),
   last_clone_jump_date: maybe(time),
-  jump_clones: z.array(
+  jump_clones: rowsOf(
     z.object({ jump_clone_id: id, location_id: id, name: maybe(z.string()), implants: z.array(id) })
   ),
 });
@@ -24,19 +24,19 @@ export const clones = sectionOf({
       cacheSeconds: 120,
     },
   },
-  reply: single(cloneSheet),
+  reply: single(cloneSheet, (sheet) => sheet.jump_clones.skippedRows),
   async store(tx, sheet, { owner }) {
     const character = { characterId: owner.id };
     const home = {
       placeId: sheet.home_location?.location_id ?? null,
       lastJumpAt: sheet.last_clone_jump_date,
     };
-    const jumpClones = sheet.jump_clones.map((clone) => ({
+    const jumpClones = sheet.jump_clones.rows.map((clone) => ({
       cloneId: clone.jump_clone_id,
       name: clone.name || null,
       placeId: clone.location_id,
     }));
-    const implants = sheet.jump_clones.flatMap((clone) =>
+    const implants = sheet.jump_clones.rows.flatMap((clone) =>
       clone.implants.map((typeId) => ({ cloneId: clone.jump_clone_id, typeId }))
     );
     await replaceRows(tx, 'cloneHomes', character, [home]);

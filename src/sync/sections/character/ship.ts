@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { givenName } from '@/api/givenName';
 import { id } from '@/api/replyBody';
 import { replaceRows } from '@/db/bulk';
 import { mention } from '@/db/names/mentions';
@@ -6,7 +7,7 @@ import { singleOrNone } from '../../replyShapes';
 import { sectionOf } from '../../section';
 
 const flownShip = z
-  .object({ ship_item_id: id, ship_type_id: id, ship_name: z.string() })
+  .object({ ship_item_id: id, ship_type_id: id, ship_name: givenName })
   .transform((row) => ({
     itemId: row.ship_item_id,
     typeId: row.ship_type_id,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id } from '@/api/replyBody';
+import { id, rowsOf } from '@/api/replyBody';
 import { replaceRows } from '@/db/bulk';
 import { mention } from '@/db/names/mentions';
 import { single } from '../../replyShapes';
@@ -32,16 +32,17 @@ export const skills = sectionOf({
   },
   reply: single(
     z.object({
-      skills: z.array(skill),
+      skills: rowsOf(skill),
       total_sp: z.number(),
       unallocated_sp: z.number().default(0),
-    })
+    }),
+    (sheet) => sheet.skills.skippedRows
   ),
   async store(tx, sheet, { owner }) {
     const character = { characterId: owner.id };
     const totals = { totalSp: sheet.total_sp, unallocatedSp: sheet.unallocated_sp };
     await replaceRows(tx, 'skillTotals', character, [totals]);
-    await replaceRows(tx, 'skillLevels', character, sheet.skills);
-    await mention(tx, { types: sheet.skills.map(({ skillId }) => skillId) });
+    await replaceRows(tx, 'skillLevels', character, sheet.skills.rows);
+    await mention(tx, { types: sheet.skills.rows.map(({ skillId }) => skillId) });
   },
 });

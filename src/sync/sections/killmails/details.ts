@@ -1,4 +1,4 @@
-import { Failure, Postponed } from '@/api/failures';
+import { Failure, isFailure, Postponed } from '@/api/failures';
 import { readBody } from '@/api/replyBody';
 import type { Route } from '@/api/route';
 import {
@@ -16,7 +16,6 @@ import { killmailReply } from './reply';
 const route: Route = { path: '/killmails/{killmail_id}/{killmail_hash}', cacheSeconds: 2_592_000 };
 
 const SLICE = 30;
-const FINAL_STATUSES: (number | null)[] = [400, 404, 422];
 // Errors come out of a budget that every section shares, and history must not spend it.
 const MOST_ERRORS_IN_A_SLICE = 10;
 const REST_AFTER_ERRORS = 2 * MINUTE;
@@ -30,7 +29,8 @@ async function fetchKillmail(job: Job, wanted: WantedKillmail): Promise<Answer> 
     return { ...wanted, outcome: readBody(killmailReply, text) };
   } catch (error) {
     if (!(error instanceof Failure)) throw error;
-    return { ...wanted, outcome: FINAL_STATUSES.includes(error.status) ? 'refused' : 'failed' };
+    const isFinal = isFailure(error, 'notFound', 'rejected');
+    return { ...wanted, outcome: isFinal ? 'refused' : 'failed' };
   }
 }
 

@@ -1,6 +1,6 @@
 import { countBy } from 'es-toolkit';
 import { z } from 'zod';
-import { id, maybe, time } from '@/api/replyBody';
+import { id, maybe, rowsOf, time } from '@/api/replyBody';
 import type { Route } from '@/api/route';
 import { storeLayout } from '@/db/planets/store';
 import { resourceOf } from '../../pull';
@@ -21,11 +21,13 @@ const pin = z.object({
   factory_details: maybe(z.object({ schematic_id: id })),
 });
 
-const works = z.object({ pins: z.array(pin) }).transform(({ pins }) => {
+const works = z.object({ pins: rowsOf(pin) }).transform((colony) => {
+  const { rows: pins, skippedRows } = colony.pins;
   const schematicIds = pins.flatMap(
     (each) => each.schematic_id ?? each.factory_details?.schematic_id ?? []
   );
   return {
+    skippedRows,
     extractors: pins
       .filter((each) => each.extractor_details)
       .map((each) => ({
@@ -44,7 +46,10 @@ const works = z.object({ pins: z.array(pin) }).transform(({ pins }) => {
 export const layout = resourceOf({
   routes: { character: layoutRoute },
   // A colony that was just abandoned is still in the list for some minutes.
-  reply: { ...single(works), whenNotFound: { extractors: [], factories: [] } },
+  reply: {
+    ...single(works, ({ skippedRows }) => skippedRows),
+    whenNotFound: { extractors: [], factories: [], skippedRows: 0 },
+  },
   store: (tx, found, { owner }, params) =>
     storeLayout(tx, { characterId: owner.id, planetId: Number(params.planet_id) }, found),
 });

@@ -1,7 +1,7 @@
 import PQueue from 'p-queue';
 import type { z } from 'zod';
 import type { EsiRequest } from '@/api/esi';
-import { unless } from '@/api/failures';
+import { Failure } from '@/api/failures';
 import { readBody } from '@/api/replyBody';
 import type { Route } from '@/api/route';
 import { countMissesInARow, MISSES_OF_A_GONE_ROUTE, noteMisses } from '@/db/gameData/staticRoutes';
@@ -40,7 +40,12 @@ export const lookupOf = <Data>(lookup: Lookup<Data>) => lookup;
 
 /** Resolves to null when the game does not know the id, or no longer has the route. */
 export const askStatic = (job: Job, route: Route, request: EsiRequest) =>
-  unless(['notFound', 'rejected'], job.ask(route, request));
+  job.ask(route, request).catch((error: unknown) => {
+    const isMiss =
+      error instanceof Failure && (error.status === 404 || error.problem === 'rejected');
+    if (isMiss) return null;
+    throw error;
+  });
 
 /** Asks for each id and stores the answers in one transaction, even if some requests fail. */
 export async function lookUp<Data>(job: Job, lookup: Lookup<Data>, wanted: readonly Wanted[]) {
