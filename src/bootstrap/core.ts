@@ -8,7 +8,6 @@ import { createSyncProgressStore } from '@/stores/syncProgress';
 import { createReminders } from '@/sync/notifications/reminders';
 import { createScheduler } from '@/sync/scheduler';
 import { sections } from '@/sync/sections';
-import { keepWealthHistory } from '@/sync/sections/wealth/history';
 import { createSignIn } from '@/sync/signIn/signIn';
 import type { Services } from './services';
 
@@ -41,7 +40,6 @@ export async function openCore(services: Services) {
     progress
   );
   onWritten(sync.wakeChoresWatching);
-  keepWealthHistory(sync, progress);
   // A token outlives its character when a removal is cut off, or the app is reinstalled on iOS.
   api.logins.forgetAllBut(await listCharacterIds(db)).catch(noop);
 

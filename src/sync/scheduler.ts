@@ -4,7 +4,7 @@ import { isDue } from '@/features/sync/sectionStatus';
 import { MINUTE, SECOND } from '@/features/time';
 import type { SyncProgressStore } from '@/stores/syncProgress';
 import { createAlarm } from './alarm';
-import { Cancelled, nobody, openJob, type SyncOwner, type SyncTools } from './job';
+import { Cancelled, nobody, openJob, type JobControl, type SyncOwner, type SyncTools } from './job';
 import { pull, type Resource } from './pull';
 import { planRound, type RoundScope } from './roundPlan';
 import { runSection } from './runSection';
@@ -26,8 +26,9 @@ export function createScheduler(
   const tasks = createTaskQueue(perform, progress);
   const alarm = createAlarm(clock, () => void round({}, { onlyWaking: !hasDroppedWork }));
   const rounds = new Set<Promise<void>>();
+  const interruptions = new Set<Promise<unknown>>();
+  const demands = new Set<JobControl>();
   let hasDroppedWork = false;
-  let interruptions = 0;
 
   function isHeld() {
     const timeLeft = (progress.getState().hold?.until ?? 0) - clock.now();
@@ -45,9 +46,13 @@ export function createScheduler(
 
   function mayRun() {
     const { isOnline, hold } = progress.getState();
-    if (!isOnline || interruptions > 0) return false;
+    if (!isOnline || interruptions.size > 0) return false;
     if (hold && isHeld()) startOverAt(hold.until);
     return !isHeld();
+  }
+
+  function wakeChores(hasWork: (chore: Section) => boolean | undefined) {
+    for (const chore of sections.filter(hasWork)) if (mayRun()) void tasks.add(nobody, chore);
   }
 
   async function perform(task: Task) {
@@ -56,6 +61,7 @@ export function createScheduler(
       const job = await openJob(tools, task.owner, task);
       const status = job && (await runSection(task.section, job));
       if (!task.section.watches) liftSpentHold();
+      wakeChores(({ follows }) => follows?.includes(task.section.id));
       if (!status?.wakesWhenDue) return;
       if (isDue(status, clock.now())) void tasks.add(task.owner, task.section);
       else alarm.ringBy(status.dueAt);
@@ -92,6 +98,27 @@ export function createScheduler(
     return running;
   }
 
+  async function pullNow<Data>(
+    owner: SyncOwner,
+    resource: Resource<Data>,
+    params?: RouteParams
+  ): Promise<void> {
+    while (interruptions.size > 0) await Promise.allSettled([...interruptions]);
+    const demand = { priority: 1, isCancelled: false };
+    demands.add(demand);
+    try {
+      const job = await openJob(tools, owner, demand);
+      if (!job) throw new Failure('forbidden');
+      await pull(job, resource, params);
+    } catch (error) {
+      // The rows that its ETag vouched for may be gone, so it starts again.
+      if (error instanceof Cancelled) return pullNow(owner, resource, params);
+      throw error;
+    } finally {
+      demands.delete(demand);
+    }
+  }
+
   return {
     /** Syncs what is due in the scope, not waiting for idle work. Failures go to the statuses. */
     refresh: (scope: RoundScope = {}) => round(scope),
@@ -102,29 +129,22 @@ export function createScheduler(
     },
 
     wakeChoresWatching(tables: readonly string[]) {
-      const chores = sections.filter(({ watches }) => watches?.some((one) => tables.includes(one)));
-      for (const chore of chores) if (mayRun()) void tasks.add(nobody, chore);
+      wakeChores(({ watches }) => watches?.some((table) => tables.includes(table)));
     },
 
     /** Fetches something that the player is waiting for, ahead of all else. Throws its failure. */
-    async pullNow<Data>(owner: SyncOwner, resource: Resource<Data>, params?: RouteParams) {
-      const job = await openJob(tools, owner, { priority: 1, isCancelled: false });
-      if (!job) throw new Failure('forbidden');
-      await pull(job, resource, params);
-    },
+    pullNow,
 
     cancel: tasks.cancel,
 
     /** Cancels all syncing and starts none until the work is done. Does not refresh afterwards. */
-    async interrupt<T>(work: () => Promise<T>): Promise<T> {
-      interruptions += 1;
+    interrupt<T>(work: () => Promise<T>): Promise<T> {
       tasks.cancel();
+      for (const demand of demands) demand.isCancelled = true;
       alarm.clear();
-      try {
-        return await work();
-      } finally {
-        interruptions -= 1;
-      }
+      const working = Promise.resolve().then(work);
+      interruptions.add(working);
+      return working.finally(() => interruptions.delete(working));
     },
   };
 }

@@ -22,6 +22,8 @@ export interface Section extends Heading {
   calls: readonly Route[];
   /** Present on a chore: the tables whose changes may give it work. */
   watches?: readonly (keyof Tables)[];
+  /** On a chore: the sections whose runs may give it work, even those that change no table. */
+  follows?: readonly string[];
   /** It is due again when the first of the things it pulled expires. */
   run(job: Job): Promise<Pulled[]>;
 }
@@ -40,13 +42,24 @@ export function sectionOf<Data>(definition: Heading & Resource<Data>): Section {
   };
 }
 
+interface Chore extends Omit<Section, 'ownerKinds' | 'run'> {
+  watches: readonly (keyof Tables)[];
+  /** May resolve to how long it rests. To come back at a set time, throw `Postponed`. */
+  run(job: Job): Promise<number | void>;
+}
+
 /**
- * A section that belongs to nobody and finds its work in the database. It runs with every sync,
- * and whenever a table it watches changes. So long work is done a slice at a time: writing one
- * slice to a watched table brings the chore back for the next. To come back later, throw `Postponed`.
+ * A section that belongs to nobody and finds its work in the database. Unless it is resting, it
+ * runs with every sync and whenever a table it watches changes. So long work is done a slice at a
+ * time: writing one slice to a watched table brings the chore back for the next.
  */
-export function choreOf(
-  chore: Heading & Required<Pick<Section, 'calls' | 'watches'>> & { run(job: Job): Promise<void> }
-): Section {
-  return { ...chore, ownerKinds: ['nobody'], run: (job) => chore.run(job).then(() => []) };
+export function choreOf(chore: Chore): Section {
+  return {
+    ...chore,
+    ownerKinds: ['nobody'],
+    async run(job) {
+      const rest = await chore.run(job);
+      return rest ? [{ expiresAt: job.now() + rest, skippedRows: 0 }] : [];
+    },
+  };
 }

@@ -9,10 +9,12 @@ import { deleteOwner } from '@/db/owners';
 import { contractStateOf, contractTotalsOf } from '@/features/contracts/contract';
 import { listingOf } from '@/features/contracts/listing';
 import { DAY, HOUR, SECOND } from '@/features/time';
+import { clearCache } from '@/sync/clearing';
 import { contractItems, waitAfter } from '@/sync/sections/contracts/contractItems';
 import { aCorporation, aPilot } from '~/dev/standIn/world/builders';
 import { esiTime } from '~/dev/standIn/world/esiTime';
 import { aContract, aContractItem } from '~/dev/standIn/world/tradeBuilders';
+import { eventually } from '../support/eventually';
 import { launch, NOW } from '../support/launch';
 
 const OPEN = { ownerIds: null, view: 'open', search: '', asOf: NOW };
@@ -117,6 +119,26 @@ test('items load only on demand, wait out a 520, and go with their contract', as
   await app.syncAfter(HOUR);
   expect(await itemsOf(kept)).toEqual([]);
   expect((await app.rows('heldPages')).filter(({ path }) => path.endsWith('/items'))).toEqual([]);
+});
+
+test('items that are being confirmed as the cache is cleared are fetched again', async () => {
+  const pilot = aPilot();
+  const [{ contract_id }] = (pilot.contracts = [aContract(NOW, { issuer_id: pilot.id })]);
+  pilot.contractItems[contract_id] = [aContractItem()];
+  const app = await launch({ pilots: [pilot] });
+  const open = () =>
+    app.core.sync.pullNow({ id: pilot.id, kind: 'character' }, contractItems, { contract_id });
+  await open();
+  await app.advance(2 * HOUR);
+  const release = app.standIn.faults.add({ match: { path: /items$/ }, effect: { hang: true } });
+  const opening = open();
+  await eventually(() => expect(app.requests(/items$/)).toHaveLength(2));
+
+  await clearCache(app.core);
+  release();
+  await opening;
+
+  expect(await app.rows('contractItems')).toHaveLength(1);
 });
 
 test('a copy that is further along outranks any owner’s stale one', () => {

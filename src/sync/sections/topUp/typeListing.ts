@@ -4,10 +4,11 @@ import { id, readBody } from '@/api/replyBody';
 import type { Route } from '@/api/route';
 import { closeStaticRoutes, reopenStaticRoutes } from '@/db/gameData/staticRoutes';
 import { LISTED_CATEGORIES, readTypeListing, saveTypeListing } from '@/db/gameData/typeListing';
+import { listCharacterIds } from '@/db/roster';
 import { HOUR } from '@/features/time';
 import type { Job } from '../../job';
+import { choreOf } from '../../section';
 import { askStatic, lookUp } from './lookUp';
-import { restingChoreOf } from './restingChore';
 import { groups } from './typeLookups';
 
 const CHECK_VERSION_EVERY = HOUR;
@@ -28,12 +29,14 @@ async function listShipsAndSkills(job: Job) {
 }
 
 /** Finds the ships and skills that the device lacks, once for each version of the game. */
-export const typeListing = restingChoreOf({
+export const typeListing = choreOf({
   id: 'typeListing',
   label: 'sync.sections.typeListing',
+  tier: 'idle',
   calls: [statusRoute, categoryRoute, groups.route],
   watches: ['owners'],
   async run(job) {
+    if ((await listCharacterIds(job.db)).length === 0) return;
     const version = readBody(status, (await job.ask(statusRoute)).text).server_version;
     const listed = await readTypeListing(job.db);
     if (listed?.serverVersion !== version) {

@@ -54,7 +54,7 @@ export function ledgerSection<Row extends { at: number }>({
     async stage(rows, job, params) {
       const wallet = { ownerId: job.owner.id, division: divisionIn(params) };
       // Oldest first: a walk back stops at a stored row, so a cut must leave no gap behind one.
-      const owned = sortBy(rows, ['at']).map((row) => ({ ...row, ...wallet }));
+      const owned = sortBy([...rows].reverse(), ['at']).map((row) => ({ ...row, ...wallet }));
       const batches = chunk(owned, ROWS_PER_WRITE);
       const newest = batches.pop() ?? [];
       for (const batch of batches) await job.write((tx) => store(tx, batch, job.characterId));

@@ -6,9 +6,9 @@ import { NOBODY } from '@/features/owners';
 import { gameDay } from '@/features/time';
 import { isCurrent } from '@/features/wealth/history';
 import { WEALTH_SECTION_IDS } from '@/features/wealth/wealth';
-import type { SyncProgressStore } from '@/stores/syncProgress';
-import type { Scheduler } from '../../scheduler';
 import { choreOf } from '../../section';
+
+const SOURCE_IDS = ['prices', ...WEALTH_SECTION_IDS];
 
 /** Keeps today's snapshot of each owner whose wallet, assets and prices are all in and current. */
 export const wealthHistory = choreOf({
@@ -16,10 +16,11 @@ export const wealthHistory = choreOf({
   label: 'stats.wealth.history',
   tier: 'lookups',
   calls: [],
-  watches: ['inventories', 'wealthSnapshots'],
+  watches: ['inventories'],
+  follows: SOURCE_IDS,
   run: (job) =>
     job.write(async (tx) => {
-      const statuses = await listStatuses(tx, { sectionIds: ['prices', ...WEALTH_SECTION_IDS] });
+      const statuses = await listStatuses(tx, { sectionIds: SOURCE_IDS });
       const statusOf = keyBy(statuses, (each) => `${each.ownerId} ${each.sectionId}`);
       const isIn = (ownerId: number, sectionId: string) =>
         isCurrent(statusOf[`${ownerId} ${sectionId}`], job.now());
@@ -33,13 +34,3 @@ export const wealthHistory = choreOf({
       await upsertRows(tx, 'wealthSnapshots', ['ownerId', 'day'], snapshots);
     }),
 });
-
-/** A sync that finds nothing changed writes to no table, yet its end may call for a snapshot. */
-export function keepWealthHistory(sync: Scheduler, progress: SyncProgressStore) {
-  progress.subscribe(({ sectionsLeft }, before) => {
-    const hasOwnerFinished = Object.entries(before.sectionsLeft).some(
-      ([ownerId, wasLeft]) => wasLeft && !sectionsLeft[Number(ownerId)]
-    );
-    if (hasOwnerFinished) sync.wakeChoresWatching(['wealthSnapshots']);
-  });
-}
