@@ -27,8 +27,6 @@ function memorySqlite(): Services['sqlite'] {
   };
 }
 
-export type NodeServices = ReturnType<typeof nodeServices>;
-
 /** One device in Node. Opening a second core on it is a restart of the app. */
 export function nodeServices(standInUrl: string, clock: Clock) {
   const identified = { headers: { 'User-Agent': 'Muster/test' } };

@@ -1,8 +1,6 @@
 import { minBy } from 'es-toolkit';
 import type { Clock } from '@/features/time';
 
-export type VirtualClock = ReturnType<typeof createVirtualClock>;
-
 /** A clock that moves only when told to. */
 export function createVirtualClock(start: number) {
   const timers = new Set<{ at: number; callback(): void }>();

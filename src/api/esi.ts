@@ -68,8 +68,6 @@ function httpRequest(route: Route, request: EsiRequest, token?: string): HttpReq
   };
 }
 
-export type Esi = ReturnType<typeof createEsi>;
-
 export function createEsi(send: Send, logins: Logins, budget: ErrorBudget, clock: Clock) {
   const inFlight = new PQueue({ concurrency: budget.requestsAllowed() });
   const withinRate = createRateBuckets(clock);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { formatAgo, formatRelative, formatSpan } from '@/features/format';
+import { formatAgo, formatIn, formatSpan } from '@/features/format';
 import { DAY, HOUR, MINUTE, SECOND } from '@/features/time';
 
 test.each([
@@ -35,7 +35,9 @@ test.each([
   [-2.5 * MINUTE, '2 min ago'],
   [-3.4 * HOUR, '3h ago'],
   [-30 * HOUR, '1d 6h ago'],
-])('%d ms from now is %s', (offset, text) => expect(formatRelative(offset, 0)).toBe(text));
+])('%d ms from now is %s', (offset, text) =>
+  expect(offset > 0 ? formatIn(offset) : formatAgo(offset, 0)).toBe(text)
+);
 
 test('a past event that a slow clock puts ahead reads as just now', () => {
   expect(formatAgo(HOUR, 0)).toBe('just now');

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { mentionKillmail, readKillmail } from '@/db/killmails/detail';
 import { listKillmails, totalKillmails } from '@/db/killmails/list';
-import { replacePrices } from '@/db/prices';
+import { updatePrices } from '@/db/prices';
 import { describeCombatant } from '@/features/killmails/wording';
 import { MINUTE } from '@/features/time';
 import { removeCharacter } from '@/sync/signIn/removeCharacter';
@@ -80,7 +80,7 @@ test('a value is estimated from prices, copies at nothing, until the killboard g
   });
   expect(await list(app)).toMatchObject([{ value: null, isEstimate: 1 }]);
 
-  await replacePrices(app.db, [
+  await updatePrices(app.db, [
     { typeId: RIFTER, price: 1000 },
     { typeId: TRITANIUM, price: 5 },
     { typeId: RIFTER_BLUEPRINT, price: 2_000_000 },

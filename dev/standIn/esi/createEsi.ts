@@ -65,7 +65,7 @@ export function createEsi({ world, now, grants, errorLimit, pageSize }: EsiOptio
     return reply;
   }
 
-  /** A reply carries the headers of one limiter, never both. */
+  /** A route with a group reports its bucket, and any other the error limit. */
   function limited(exchange: Exchange, route: EsiRoute | null, answer: () => Response): Response {
     const { entry, effect } = exchange;
     if (errorLimit.isSpent() || effect.status === 420) {

@@ -14,6 +14,16 @@ export const STARTER_CORPORATION: Name = {
 let lastPilotId = 2_110_000_000;
 let lastCorporationId = 98_800_000;
 
+const noHoldings = () => ({
+  assets: [],
+  assetNames: {},
+  orders: [],
+  orderHistory: [],
+  contracts: [],
+  contractItems: {},
+  jobs: [],
+});
+
 export function aPilot(overrides: Partial<Pilot> = {}): Pilot {
   const id = overrides.id ?? ++lastPilotId;
   return {
@@ -36,13 +46,7 @@ export function aPilot(overrides: Partial<Pilot> = {}): Pilot {
     wallet: 0,
     journal: [],
     transactions: [],
-    assets: [],
-    assetNames: {},
-    orders: [],
-    orderHistory: [],
-    contracts: [],
-    contractItems: {},
-    jobs: [],
+    ...noHoldings(),
     mining: [],
     planets: [],
     layouts: {},
@@ -63,13 +67,7 @@ export function aCorporation(overrides: Partial<Corporation> = {}): Corporation 
     journals: {},
     transactions: {},
     divisions: {},
-    assets: [],
-    assetNames: {},
-    orders: [],
-    orderHistory: [],
-    contracts: [],
-    contractItems: {},
-    jobs: [],
+    ...noHoldings(),
     ...overrides,
   };
 }

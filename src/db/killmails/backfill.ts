@@ -15,8 +15,6 @@ import { readStatus } from '../sync/sectionStatuses';
 import type { Db } from '../tables';
 import { killmailsOf } from './list';
 
-export type BackfillProgress = Awaited<ReturnType<typeof readBackfillProgress>>;
-
 /** One for each of these characters that is signed in. */
 export async function listCursors(db: Db, ownerIds: OwnerIds): Promise<Cursor[]> {
   const characters = await db

@@ -22,7 +22,7 @@ export function formatShortDate(time: number, now: number): string {
 }
 
 /** `Mon 11 Jan`, local, with the year when it is not this one. */
-export function formatDate(time: number, now: number): string {
+function formatDate(time: number, now: number): string {
   return format(time, isSameYear(time, now) ? 'EEE d MMM' : 'EEE d MMM yyyy');
 }
 

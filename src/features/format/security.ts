@@ -1,7 +1,7 @@
 import type { Tone } from '@/design/tokens';
 
 /** The game rounds to a tenth, except that a system above zero never shows as null security. */
-export function roundSecurity(security: number): number {
+function roundSecurity(security: number): number {
   return security > 0 && security < 0.05 ? 0.1 : Math.round(security * 10) / 10;
 }
 

@@ -38,8 +38,3 @@ export function formatAgo(time: number, now: number): string {
 export function formatIn(span: number): string {
   return t('common.time.in', { span: formatSpan(span) });
 }
-
-/** `in 4d 2h` for a time to come, `3h ago` for one that has passed. */
-export function formatRelative(time: number, now: number): string {
-  return time > now ? formatIn(time - now) : formatAgo(time, now);
-}

@@ -22,7 +22,7 @@ export const CATEGORY = {
   fighter: 87,
 } as const;
 
-export const GROUP = { planet: 7, mineral: 18, capsule: 29 } as const;
+export const GROUP = { planet: 7 } as const;
 
 /** The containers that a player can name. */
 export const CONTAINER_GROUPS: readonly number[] = [12, 340, 448, 649];
@@ -32,7 +32,6 @@ export const TYPE = {
   assetSafetyWrap: 60,
   capsule: 670,
   alliance: 16159,
-  skillExtractor: 40519,
   largeSkillInjector: 40520,
   plex: 44992,
   smallSkillInjector: 45635,

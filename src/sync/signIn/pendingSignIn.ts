@@ -10,7 +10,7 @@ const pendingSignIn = z.object({ state: z.string(), verifier: z.string(), intent
 
 export type PendingSignIn = z.infer<typeof pendingSignIn>;
 
-/** Android may kill the app while the player fetches a two-factor code, so this is saved. */
+/** Saved, because Android may end the process when the player switches to an authenticator. */
 export function pendingSignInIn(secrets: KeyValueStore) {
   return {
     save: (pending: PendingSignIn) => secrets.setItem(KEY, JSON.stringify(pending)),
