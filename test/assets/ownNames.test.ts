@@ -32,7 +32,8 @@ test('names that fail leave the assets whole, and a refused item is not asked ab
   expect(await statusOf(app, pilot)).toMatchObject({ problem: null });
   expect(await statusOf(app, pilot, 'assetNames')).toMatchObject({ problem: 'server' });
 
-  app.standIn.faults.add({ match: { path: NAMES }, effect: { status: 404 } });
+  const body = { error: 'Invalid IDs in the request' };
+  app.standIn.faults.add({ match: { path: NAMES }, effect: { status: 404, body } });
   await app.syncAfter(2 * DAY);
   expect(app.requests(NAMES).map(({ status }) => status)).toEqual([500, 404]);
 });

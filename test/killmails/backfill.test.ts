@@ -67,6 +67,7 @@ test('however the killboard fails, recent killmails show and no character is in 
     app.standIn.log.length = 0;
     await app.advance(3 * MINUTE);
     await app.core.sync.refresh({ sectionIds: ['killboard'] });
+    await app.settled();
     expect(new Set(pagesAsked(app))).toEqual(new Set([1]));
     expect(await listedIds(app)).toEqual([2]);
     expect(await readBackfillProgress(app.db, null)).toMatchObject({ hasKillboardFailed: true });
