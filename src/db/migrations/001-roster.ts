@@ -1,6 +1,4 @@
-import { statements } from './statements';
-
-export const roster = statements(
+export const roster = [
   `create table owners (
     id integer primary key,
     kind text not null,
@@ -24,5 +22,5 @@ export const roster = statements(
   when not exists (select 1 from directors where corporationId = old.corporationId)
   begin
     delete from owners where id = old.corporationId;
-  end`
-);
+  end`,
+];

@@ -1,6 +1,4 @@
-import { statements } from './statements';
-
-export const gameData = statements(
+export const gameData = [
   `create table gameDataEdition (version text not null, releasedOn text not null)`,
   `create table itemTypes (
     id integer primary key,
@@ -51,5 +49,5 @@ export const gameData = statements(
     regionId integer,
     security real
   )`,
-  `create table places (id integer primary key, name text not null, systemId integer)`
-);
+  `create table places (id integer primary key, name text not null, systemId integer)`,
+];

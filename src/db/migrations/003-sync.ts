@@ -1,10 +1,8 @@
-import { statements } from './statements';
-
 // Owner 0 stands for data that belongs to nobody, such as prices.
 const OWNER = `ownerId integer not null,
   ownerRef integer as (nullif(ownerId, 0)) references owners on delete cascade`;
 
-export const sync = statements(
+export const sync = [
   `create table sectionStatuses (
     ${OWNER},
     sectionId text not null,
@@ -51,5 +49,5 @@ export const sync = statements(
     askedAt integer,
     isRefused integer not null default 0,
     primary key (structureId, characterId)
-  ) without rowid`
-);
+  ) without rowid`,
+];

@@ -1,8 +1,6 @@
-import { statements } from './statements';
-
 const CHARACTER = 'characterId integer not null references characters on delete cascade';
 
-export const character = statements(
+export const character = [
   `create table skillTotals (
     ${CHARACTER} primary key,
     totalSp integer not null,
@@ -86,5 +84,5 @@ export const character = statements(
     division integer not null,
     balance real not null,
     primary key (ownerId, division)
-  ) without rowid`
-);
+  ) without rowid`,
+];

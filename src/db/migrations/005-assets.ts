@@ -1,5 +1,3 @@
-import { statements } from './statements';
-
 const OWNER = 'ownerId integer not null references owners on delete cascade';
 
 const changeStock = (inventory: 'old' | 'new', sign: '+' | '-') => `
@@ -13,7 +11,7 @@ const changeStock = (inventory: 'old' | 'new', sign: '+' | '-') => `
 
 const DROP_EMPTY_STOCK = 'delete from assetStock where itemCount <= 0;';
 
-export const assets = statements(
+export const assets = [
   `create table inventories (
     id integer primary key autoincrement,
     ${OWNER},
@@ -67,5 +65,5 @@ export const assets = statements(
   when old.isShown or new.isShown
   begin ${changeStock('old', '-')} ${changeStock('new', '+')} ${DROP_EMPTY_STOCK} end`,
   `create trigger stockLeavesWithInventory after delete on inventories when old.isShown
-  begin ${changeStock('old', '-')} ${DROP_EMPTY_STOCK} end`
-);
+  begin ${changeStock('old', '-')} ${DROP_EMPTY_STOCK} end`,
+];

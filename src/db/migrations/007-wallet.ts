@@ -1,10 +1,8 @@
-import { statements } from './statements';
-
 const OWNER = 'ownerId integer not null references owners on delete cascade';
 
 // Both ledgers are keyed by owner, then time. So a sync only appends, and the newest rows of any
 // owners are found without an index.
-export const wallet = statements(
+export const wallet = [
   `create table walletDivisions (
     ${OWNER},
     division integer not null,
@@ -53,5 +51,5 @@ export const wallet = statements(
     clientId integer not null,
     placeId integer not null,
     primary key (ownerId, at, transactionId, division)
-  ) without rowid`
-);
+  ) without rowid`,
+];

@@ -1,6 +1,4 @@
-import { statements } from './statements';
-
-export const orders = statements(
+export const orders = [
   `create table marketOrders (
     ownerId integer not null references owners on delete cascade,
     isClosed integer not null,
@@ -18,5 +16,5 @@ export const orders = statements(
     isCancelled integer not null,
     primary key (ownerId, isClosed, orderId)
   ) without rowid`,
-  `create index marketOrdersById on marketOrders (orderId, isClosed, isCorporationList)`
-);
+  `create index marketOrdersById on marketOrders (orderId, isClosed, isCorporationList)`,
+];

@@ -1,8 +1,6 @@
-import { statements } from './statements';
-
 const OWNER = 'ownerId integer not null references owners on delete cascade';
 
-export const contracts = statements(
+export const contracts = [
   `create table contracts (
     ${OWNER},
     contractId integer not null,
@@ -40,5 +38,5 @@ export const contracts = statements(
     isIncluded integer not null,
     isCopy integer not null,
     primary key (ownerId, contractId, recordId)
-  ) without rowid`
-);
+  ) without rowid`,
+];

@@ -1,6 +1,4 @@
-import { statements } from './statements';
-
-export const industry = statements(
+export const industry = [
   `create table industryJobs (
     ownerId integer not null references owners on delete cascade,
     jobId integer not null,
@@ -17,5 +15,5 @@ export const industry = statements(
     pausedAt integer,
     primary key (ownerId, jobId)
   ) without rowid`,
-  `create index industryJobsById on industryJobs (jobId, isCorporationList)`
-);
+  `create index industryJobsById on industryJobs (jobId, isCorporationList)`,
+];

@@ -1,6 +1,4 @@
-import { statements } from './statements';
-
-export const mining = statements(
+export const mining = [
   `create table miningEntries (
     characterId integer not null references characters on delete cascade,
     day text not null,
@@ -8,5 +6,5 @@ export const mining = statements(
     typeId integer not null,
     quantity integer not null,
     primary key (characterId, day, systemId, typeId)
-  ) without rowid`
-);
+  ) without rowid`,
+];

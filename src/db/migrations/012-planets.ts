@@ -1,6 +1,4 @@
-import { statements } from './statements';
-
-export const planets = statements(
+export const planets = [
   `create table colonies (
     characterId integer not null references characters on delete cascade,
     planetId integer not null,
@@ -29,5 +27,5 @@ export const planets = statements(
     count integer not null,
     primary key (characterId, planetId, schematicId),
     foreign key (characterId, planetId) references colonies on delete cascade
-  ) without rowid`
-);
+  ) without rowid`,
+];

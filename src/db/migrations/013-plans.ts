@@ -1,6 +1,4 @@
-import { statements } from './statements';
-
-export const plans = statements(
+export const plans = [
   `create table plans (
     id text not null primary key,
     name text not null,
@@ -22,5 +20,5 @@ export const plans = statements(
   `create table skillFarms (
     characterId integer primary key references characters on delete cascade
   )`,
-  `create index cappedSkills on skillLevels (characterId) where activeLevel < trainedLevel`
-);
+  `create index cappedSkills on skillLevels (characterId) where activeLevel < trainedLevel`,
+];

@@ -1,6 +1,4 @@
-import { statements } from './statements';
-
-export const killmails = statements(
+export const killmails = [
   `create table killmails (
     id integer primary key,
     hash text not null,
@@ -50,5 +48,5 @@ export const killmails = statements(
     pagesWanted integer not null,
     isAtEnd integer not null,
     failedAt integer
-  )`
-);
+  )`,
+];

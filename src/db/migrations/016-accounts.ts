@@ -1,6 +1,4 @@
-import { statements } from './statements';
-
-export const accounts = statements(
+export const accounts = [
   `create table accounts (
     id text not null primary key,
     name text not null,
@@ -19,5 +17,5 @@ export const accounts = statements(
     key text not null primary key,
     ownerId integer not null references owners on delete cascade,
     firesAt integer not null
-  ) without rowid`
-);
+  ) without rowid`,
+];

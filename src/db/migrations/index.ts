@@ -15,22 +15,22 @@ import { topUp } from './014-topUp';
 import { killmails } from './015-killmails';
 import { accounts } from './016-accounts';
 
-/** Run in this order. A released migration never changes: add the next number. */
-export const migrations = {
-  '001-roster': roster,
-  '002-gameData': gameData,
-  '003-sync': sync,
-  '004-character': character,
-  '005-assets': assets,
-  '006-wealth': wealth,
-  '007-wallet': wallet,
-  '008-orders': orders,
-  '009-contracts': contracts,
-  '010-industry': industry,
-  '011-mining': mining,
-  '012-planets': planets,
-  '013-plans': plans,
-  '014-topUp': topUp,
-  '015-killmails': killmails,
-  '016-accounts': accounts,
-};
+/** Lists of statements, in order. A released migration never changes: add the next number. */
+export const migrations = [
+  roster,
+  gameData,
+  sync,
+  character,
+  assets,
+  wealth,
+  wallet,
+  orders,
+  contracts,
+  industry,
+  mining,
+  planets,
+  plans,
+  topUp,
+  killmails,
+  accounts,
+];

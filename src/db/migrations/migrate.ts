@@ -7,14 +7,13 @@ import { migrations } from '.';
  * kysely's own migrator ships beside a computed `import()`, which Hermes cannot compile.
  */
 export async function migrate(db: Db) {
-  const all = Object.values(migrations);
   const { rows } = await sql<{ user_version: number }>`pragma user_version`.execute(db);
   const done = rows[0]?.user_version ?? 0;
-  if (done > all.length) throw new Error('The database is from a newer version of Muster.');
-  if (done === all.length) return;
+  if (done > migrations.length) throw new Error('The database is from a newer version of Muster.');
+  if (done === migrations.length) return;
 
   await db.transaction().execute(async (tx) => {
-    for (const migration of all.slice(done)) await migration.up(tx);
-    await sql.raw(`pragma user_version = ${all.length}`).execute(tx);
+    for (const statement of migrations.slice(done).flat()) await sql.raw(statement).execute(tx);
+    await sql.raw(`pragma user_version = ${migrations.length}`).execute(tx);
   });
 }
