@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { dragRow } from '../support/dragRow';
 
 async function centreOf(target: Locator) {
   await target.hover();
@@ -51,10 +52,6 @@ export function rosterScreen(page: Page) {
     },
 
     dragDown: (name: string, distance: number) =>
-      drag(
-        screen.getByTestId('arrange-row').filter({ hasText: name }).getByTestId('drag-handle'),
-        0,
-        distance
-      ),
+      dragRow(screen.getByTestId('arrange-row').filter({ hasText: name }), distance),
   };
 }

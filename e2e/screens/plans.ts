@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { dragRow } from '../support/dragRow';
 
 /** Lists place their rows by transform, so the page's order is not the order on screen. */
 const titlesFromTop = (rows: Locator) =>
@@ -30,7 +31,6 @@ export function planScreen(page: Page) {
   const screen = page.getByTestId('plan-screen').filter({ visible: true });
   const rowOf = (testId: string, name: string) =>
     screen.getByTestId(testId).filter({ has: page.getByText(name, { exact: true }) });
-  const handleOf = (name: string) => rowOf('movable-step', name).getByTestId('drag-handle');
 
   async function pick(testId: string, name: string) {
     await screen.getByTestId(testId).click();
@@ -67,16 +67,8 @@ export function planScreen(page: Page) {
     },
 
     async drag(step: string, onto: string) {
-      await handleOf(step).hover();
-      const { x, y, width, height } = (await handleOf(onto).boundingBox())!;
-      const restingWidth = (await rowOf('movable-step', step).boundingBox())!.width;
-      await page.mouse.down();
-      // A row grows once it has been picked up.
-      await expect
-        .poll(async () => (await rowOf('movable-step', step).boundingBox())!.width)
-        .toBeGreaterThan(restingWidth);
-      await page.mouse.move(x + width / 2, y + height / 4, { steps: 20 });
-      await page.mouse.up();
+      const topOf = async (name: string) => (await rowOf('movable-step', name).boundingBox())!.y;
+      await dragRow(rowOf('movable-step', step), (await topOf(onto)) - (await topOf(step)));
     },
   };
 }
