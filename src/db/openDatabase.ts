@@ -5,6 +5,7 @@ import { migrate } from './migrations/migrate';
 import type { Db, Tables } from './tables';
 
 const PRAGMAS = [
+  'page_size = 16384',
   'foreign_keys = on',
   'locking_mode = exclusive',
   'journal_mode = wal',
