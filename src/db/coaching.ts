@@ -1,5 +1,6 @@
 import { TYPE } from '@/features/gameData/ids';
 import type { Attributes } from '@/features/training/attributes';
+import { readPrice } from './prices';
 import type { Db } from './tables';
 
 async function readImplantBonuses(db: Db, characterId: number): Promise<Partial<Attributes>> {
@@ -11,15 +12,6 @@ async function readImplantBonuses(db: Db, characterId: number): Promise<Partial<
     .groupBy('attribute')
     .execute();
   return Object.fromEntries(rows.map(({ attribute, bonus }) => [attribute, bonus]));
-}
-
-async function readPrice(db: Db, typeId: number) {
-  const row = await db
-    .selectFrom('prices')
-    .select('price')
-    .where('typeId', '=', typeId)
-    .executeTakeFirst();
-  return row?.price;
 }
 
 /** What advice on remaps and injectors needs, besides the character's skills. */

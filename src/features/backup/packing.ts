@@ -1,5 +1,6 @@
 import { attempt, delay, noop } from 'es-toolkit';
 import { DecodeUTF8, Gunzip, Gzip, strToU8, ZipPassThrough } from 'fflate';
+import { isGzip } from '../gzip';
 
 const MEGABYTE = 1_000_000;
 export const LARGEST_BACKUP_MEGABYTES = 100;
@@ -38,8 +39,6 @@ export function createPacker(write: (bytes: Uint8Array) => void) {
     end: () => gzip.push(new Uint8Array(), true),
   };
 }
-
-const isGzip = (bytes: Uint8Array) => bytes[0] === 0x1f && bytes[1] === 0x8b;
 
 function matchesTrailer(bytes: Uint8Array, { crc, size }: ZipPassThrough) {
   if (bytes.length < TRAILER_BYTES) return false;

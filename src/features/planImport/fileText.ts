@@ -1,12 +1,11 @@
 import { Gunzip } from 'fflate';
+import { isGzip } from '../gzip';
 import { MOST_BYTES, type Refused } from './reading';
 
 // Gzip swells a thousandfold at most, so a bomb shows itself within one piece of this size.
 const PIECE = 4096;
 // Real gzip is never this much longer than what it holds, and padding is slow to wade through.
 const MOST_OVERHEAD = 32 * PIECE;
-
-const isGzip = (bytes: Uint8Array) => bytes[0] === 0x1f && bytes[1] === 0x8b;
 
 function unpack(packed: Uint8Array): Uint8Array | Refused {
   const unpacked = new Uint8Array(MOST_BYTES);

@@ -1,6 +1,4 @@
 export const common = {
-  all: 'All',
-  back: 'Back',
   cancel: 'Cancel',
   clear: 'Clear',
   close: 'Close',
