@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { noop } from 'es-toolkit';
+import { mapValues, noop, pick } from 'es-toolkit';
 import { insertPlan, readPlans } from '@/db/plans';
 import { readRoster } from '@/db/roster';
 import { DAY, HOUR, MINUTE } from '@/features/time';
@@ -16,7 +16,8 @@ import { createReferee } from './referee';
 
 const START = Date.parse('2027-01-08T15:00:00Z');
 const SMALL_WORLD = { pilots: 3, assets: 150, journalRows: 90, killmails: 6, colonies: 3, jobs: 6 };
-const VISITS = 8;
+const DIVISIONS = [1, 2];
+const VISITS = 7;
 const DOWNTIME = 11 * HOUR;
 
 function smallWorld(seed) {
@@ -24,8 +25,11 @@ function smallWorld(seed) {
   const [corporation] = world.corporations;
   world.prices = world.prices.slice(0, 200);
   corporation.assets = corporation.assets.slice(0, 100);
-  for (const ledgers of [corporation.journals, corporation.transactions]) {
-    for (const rows of Object.values(ledgers)) rows.splice(10);
+  corporation.wallets = corporation.wallets.filter(({ division }) => DIVISIONS.includes(division));
+  for (const ledger of ['journals', 'transactions']) {
+    corporation[ledger] = mapValues(pick(corporation[ledger], DIVISIONS), (rows) =>
+      rows.slice(0, 10)
+    );
   }
   return world;
 }
@@ -47,7 +51,14 @@ export async function simulate(seed) {
     steps: [{ skillId: 3300, level: 1 }],
   };
   const doomed = random.pick(world.pilots);
+  const hasStaticRoutes = random.chance(0.2);
   let lastId = 2e12;
+
+  function endFaults() {
+    standIn.faults.clear();
+    standIn.faults.add({ effect: { sharedErrorLimit: true } });
+    if (!hasStaticRoutes) standIn.faults.add({ effect: { staticRoutesGone: true } });
+  }
 
   const signIn = (id, kind) =>
     device.core.signIn.start({
@@ -74,8 +85,7 @@ export async function simulate(seed) {
   }
 
   async function visit() {
-    standIn.faults.clear();
-    standIn.faults.add({ effect: { sharedErrorLimit: true } });
+    endFaults();
     if (clock.now() % DAY === DOWNTIME) standIn.faults.add({ effect: { downtime: true } });
     arrangeMishaps({ standIn, device, random });
     const removesCharacter = random.chance(0.1);
@@ -92,6 +102,7 @@ export async function simulate(seed) {
   }
 
   try {
+    endFaults();
     referee.noteWorld();
     await device.launch();
     await insertPlan(device.core.db, plan);
@@ -107,7 +118,7 @@ export async function simulate(seed) {
     }
 
     await stayAway(2 * HOUR);
-    standIn.faults.clear();
+    endFaults();
     device.writesUntilFailure = Infinity;
     await device.launch();
     await device.runFor(MINUTE);
