@@ -37,14 +37,21 @@ export function memoryStore() {
 export function memoryPresence() {
   const connection = signal<[boolean]>();
   const foreground = signal<[]>();
+  const background = signal<[]>();
   let isOnline = true;
   connection.subscribe((next) => (isOnline = next));
   const presence: Presence = {
     isOnline: async () => isOnline,
     onOnlineChange: connection.subscribe,
     onForeground: foreground.subscribe,
+    onBackground: background.subscribe,
   };
-  return { ...presence, setOnline: connection.send, bringToForeground: foreground.send };
+  return {
+    ...presence,
+    setOnline: connection.send,
+    bringToForeground: foreground.send,
+    sendToBackground: background.send,
+  };
 }
 
 export const headlessSignInBrowser: SignInBrowser = {

@@ -12,6 +12,7 @@ export interface Presence {
   isOnline(): Promise<boolean>;
   onOnlineChange(listener: (isOnline: boolean) => void): Unsubscribe;
   onForeground(listener: () => void): Unsubscribe;
+  onBackground(listener: () => void): Unsubscribe;
 }
 
 export interface SignInBrowser {

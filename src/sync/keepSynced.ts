@@ -30,6 +30,8 @@ export function keepSynced({ services, api, sync, settings, progress }: Core): U
     presence.onOnlineChange(setOnline),
     // A sleeping app is not told when the network comes or goes.
     presence.onForeground(() => void presence.isOnline().then(setOnline).finally(refresh)),
+    // The system suspends the app within seconds, and a rotation that it cuts off costs a sign-in.
+    presence.onBackground(() => sync.cancel()),
     settings.subscribe((next, previous) => {
       if (next.refreshMinutes !== previous.refreshMinutes) restartInterval();
     }),

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { readRoster } from '@/db/roster';
 import { HOUR, MINUTE, SECOND } from '@/features/time';
+import { keepSynced } from '@/sync/keepSynced';
 import { removeCharacter } from '@/sync/signIn/removeCharacter';
 import { aPilot } from '~/dev/standIn/world/builders';
 import { launch } from '../support/launch';
@@ -118,18 +119,17 @@ test('a character signed out while a retry is waiting comes to rest', async () =
   expect(await readRoster(app.db)).toMatchObject([{ isSignedOut: 1 }]);
 });
 
-test('once a sync is cancelled, no further token is rotated for it', async () => {
+test('once the player leaves, no further token is rotated until they return', async () => {
   const app = await launch({ pilots: Array.from({ length: 10 }, () => aPilot()) });
   await app.advance(HOUR);
   app.standIn.log.length = 0;
   const release = app.standIn.faults.add({ match: { service: 'sso' }, effect: { hang: true } });
-  void app.core.sync.refresh();
+  keepSynced(app.core);
   await eventually(() => expect(app.requests(TOKEN)).toHaveLength(4));
 
-  await app.core.sync.interrupt(async () => {
-    release();
-    await app.settled();
-  });
+  app.services.presence.sendToBackground();
+  release();
+  await app.settled();
   expect(app.requests(TOKEN)).toHaveLength(4);
 
   await app.sync();
