@@ -1,11 +1,12 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { CrashBoundary } from '@/components/recovery/CrashBoundary';
 import { RecoveryScreen, type Breakdown } from '@/components/recovery/RecoveryScreen';
+import { NewerDatabase } from '@/db/migrations/migrate';
 import type { Core } from './core';
 import type { SharedCore } from './sharedCore';
 
 const breakdownOf = (error: unknown): Breakdown =>
-  String(error).includes('newer version of Muster') ? 'newer' : 'unopened';
+  error instanceof NewerDatabase ? 'newer' : 'unopened';
 
 /** Shows the app once its database is open, and a way out when that or the whole app fails. */
 export function CoreGate({

@@ -3,6 +3,7 @@ import PQueue from 'p-queue';
 import type { Core } from '@/bootstrap/core';
 import { listCharacterIds } from '@/db/roster';
 import { SECOND, type Clock } from '@/features/time';
+import { checkConnection } from './connection';
 import { sections } from './sections';
 
 // iOS allows about 30 seconds in all.
@@ -21,14 +22,6 @@ async function endsInTime(work: Promise<void>, clock: Clock, time: number, signa
     signal?.addEventListener('abort', () => resolve(false));
   });
   return Promise.race([work.then(() => true), cutOff]).finally(stopTimer);
-}
-
-async function checkConnection({ services, progress, api }: Core) {
-  // A sleeping app is not told when the network comes or goes.
-  const isOnline = await services.presence.isOnline();
-  if (isOnline === progress.getState().isOnline) return;
-  progress.setState({ isOnline, hold: null });
-  api.esi.noteReconnection();
 }
 
 /** One run of the background task: what notifications rest on first, then whatever time allows. */

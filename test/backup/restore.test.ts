@@ -8,7 +8,7 @@ import { insertPlan, readPlans, renamePlan } from '@/db/plans';
 import { enrolCharacter, readRoster } from '@/db/roster';
 import { tablesOfKind } from '@/db/tableKinds';
 import { storeJournal } from '@/db/wallet/store';
-import { ALL_TRANSACTIONS, listTransactions } from '@/db/wallet/transactions';
+import { listTransactions } from '@/db/wallet/transactions';
 import { DAY, gameDay } from '@/features/time';
 import { removeAllData } from '@/sync/clearing';
 import { aPilot, JITA } from '~/dev/standIn/world/builders';
@@ -18,6 +18,7 @@ import { aTransaction } from '~/dev/standIn/world/tradeBuilders';
 import { directorIn, filledAmong, launchVeteran, rowsOf } from '../settings/veteran';
 import { launch, NOW } from '../support/launch';
 import { aCharacter, aProfile, backUp, fileOf, restore } from './files';
+import { ALL_TRANSACTIONS } from '../support/ledgerFilters';
 
 const CARRIED_WHOLE = difference(tablesOfKind('own'), ['characters', 'bookedReminders']);
 

@@ -1,8 +1,6 @@
 import { range, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { parse } from 'papaparse';
-import { WHOLE_JOURNAL } from '@/db/wallet/journal';
-import { ALL_TRANSACTIONS } from '@/db/wallet/transactions';
 import { csvLines } from '@/features/csv/sheet';
 import { DAY, gameDay, MINUTE } from '@/features/time';
 import { shareCsv } from '@/sync/csv';
@@ -20,6 +18,7 @@ import {
   within,
 } from '../assets/goods';
 import { launch, NOW } from '../support/launch';
+import { ALL_TRANSACTIONS, WHOLE_JOURNAL } from '../support/ledgerFilters';
 
 async function exported(app, sheet, filter) {
   await shareCsv(app.core, sheet, filter);

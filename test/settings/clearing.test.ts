@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { assetRows } from '@/db/assets/rows';
 import { readRoster } from '@/db/roster';
 import { ALL_TABLES, tablesOfKind } from '@/db/tableKinds';
-import { ALL_TRANSACTIONS, listTransactions } from '@/db/wallet/transactions';
+import { listTransactions } from '@/db/wallet/transactions';
 import { DEFAULT_SETTINGS } from '@/features/settings/settings';
 import { DAY, MINUTE } from '@/features/time';
 import { clearCache, removeAllData } from '@/sync/clearing';
@@ -13,6 +13,7 @@ import { aTransaction } from '~/dev/standIn/world/tradeBuilders';
 import { eventually } from '../support/eventually';
 import { launch, NOW } from '../support/launch';
 import { filledAmong, launchVeteran, rowsOf } from './veteran';
+import { ALL_TRANSACTIONS } from '../support/ledgerFilters';
 
 // These number their rows as they come, so they are compared through what a screen reads.
 const RENUMBERED = ['inventories', 'hangars', 'assets'];

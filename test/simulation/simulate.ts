@@ -74,8 +74,6 @@ export async function simulate(seed) {
   async function stayAway(span) {
     if (span > 0) device.kill();
     await device.runFor(span);
-    // After a short absence no app could tell a clock that jumped from time that passed.
-    if (span > HOUR && random.chance(0.3)) device.clockError = random.int(-48, 48) * HOUR;
     for (const activity of random.sample(ACTIVITIES, 3)) {
       const [corporation] = world.corporations;
       const pilot = random.pick(world.pilots);
@@ -114,7 +112,10 @@ export async function simulate(seed) {
     for (let count = 0; count < VISITS; count++) {
       await visit();
       await referee.checkAlways(device);
-      await stayAway(timeAway());
+      const span = timeAway();
+      await stayAway(span);
+      // After a short absence no app could tell a clock that jumped from time that passed.
+      if (span > HOUR && random.chance(0.3)) device.clockError = random.int(-48, 48) * HOUR;
     }
 
     await stayAway(2 * HOUR);

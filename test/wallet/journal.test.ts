@@ -1,11 +1,12 @@
 import { range } from 'es-toolkit';
 import { deleteOwner } from '@/db/owners';
-import { listJournal, readCashFlow, totalJournal, WHOLE_JOURNAL } from '@/db/wallet/journal';
+import { listJournal, readCashFlow, totalJournal } from '@/db/wallet/journal';
 import { gameDayStart } from '@/features/gameDayStart';
 import { DAY, HOUR, MINUTE } from '@/features/time';
 import { aCorporation, aPilot } from '~/dev/standIn/world/builders';
 import { aJournalEntry } from '~/dev/standIn/world/tradeBuilders';
 import { launch, NOW } from '../support/launch';
+import { WHOLE_JOURNAL } from '../support/ledgerFilters';
 
 const totals = (app, filter) => totalJournal(app.db, { ...WHOLE_JOURNAL, ...filter });
 const entries = (app, filter) => listJournal(app.db, { ...WHOLE_JOURNAL, ...filter }, 50);

@@ -2,12 +2,13 @@ import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { insertRows } from '@/db/bulk';
 import { openDatabase } from '@/db/openDatabase';
-import { readCashFlow, totalJournal, WHOLE_JOURNAL } from '@/db/wallet/journal';
+import { readCashFlow, totalJournal } from '@/db/wallet/journal';
 import { storeJournal } from '@/db/wallet/store';
 import { DAY } from '@/features/time';
 import { readableReason } from '@/features/wallet/journal';
 import { divisionLabel, kindLabel } from '@/features/wallet/wording';
 import { openNodeSqlite } from '~/dev/node/nodeSqlite';
+import { WHOLE_JOURNAL } from '../support/ledgerFilters';
 
 test.each([
   ['market_escrow', 'Market escrow'],

@@ -1,10 +1,11 @@
 import { range } from 'es-toolkit';
 import { deleteOwner } from '@/db/owners';
-import { ALL_TRANSACTIONS, listTransactions, totalTransactions } from '@/db/wallet/transactions';
+import { listTransactions, totalTransactions } from '@/db/wallet/transactions';
 import { DAY, HOUR, SECOND } from '@/features/time';
 import { aCorporation, aPilot } from '~/dev/standIn/world/builders';
 import { aTransaction } from '~/dev/standIn/world/tradeBuilders';
 import { launch, NOW } from '../support/launch';
+import { ALL_TRANSACTIONS } from '../support/ledgerFilters';
 
 const listed = (app, filter) => listTransactions(app.db, { ...ALL_TRANSACTIONS, ...filter }, 50);
 

@@ -15,8 +15,6 @@ export function readOwnedHulls(db: Db, ownerId: number) {
     .execute();
 }
 
-export type HullPlace = Awaited<ReturnType<typeof readHullPlaces>>[number];
-
 /** Who has a hull and where, the largest holding first. */
 export function readHullPlaces(db: Db, typeId: number) {
   return shownAssets(db, null)

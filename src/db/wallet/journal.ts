@@ -18,14 +18,6 @@ export interface JournalFilter extends WalletFilter {
 
 export type ListedEntry = Awaited<ReturnType<typeof listJournal>>[number];
 
-export const WHOLE_JOURNAL: JournalFilter = {
-  ownerIds: null,
-  division: null,
-  search: '',
-  flow: null,
-  kinds: [],
-};
-
 // These fit both the entries and their daily sums. Who is an owner is settled on reading, so adding
 // or removing one needs no sum to be redone.
 const isTransfer = sql<0 | 1>`iif(own.mayBeTransfer

@@ -11,13 +11,6 @@ export interface TransactionFilter extends WalletFilter {
 
 export type ListedTransaction = Awaited<ReturnType<typeof listTransactions>>[number];
 
-export const ALL_TRANSACTIONS: TransactionFilter = {
-  ownerIds: null,
-  division: null,
-  search: '',
-  side: null,
-};
-
 const isTheCopyThatCounts = sql<SqlBool>`(not own.isForCorporation or not exists (
   select 1 from marketTransactions as other
   where other.ownerId in (select id from owners where kind = 'corporation')
