@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
-import { difference, isEqual } from 'es-toolkit';
+import { difference, inRange, isEqual } from 'es-toolkit';
+import { MINUTE } from '@/features/time';
 import { inWorld, KEPT, onDevice, WHOLE } from './holdings';
 
 /** Watches one simulation, and throws when a promise to the player is broken. */
@@ -41,12 +42,13 @@ export function createReferee(standIn, clock) {
         (page) => !page.isStored || page.lastModified !== held?.lastModified
       );
       if (!held || query.from_id || isTorn) return;
+      // Not simply the last reply: a kill may have lost that one.
       const source = standIn.log.findLast(
         (entry) =>
           entry.path === path &&
           isEqual(entry.query, query) &&
           entry.expiresAt &&
-          entry.time + device.clockError <= held.receivedAt
+          inRange(held.receivedAt - device.clockError - entry.time, 0, MINUTE)
       );
       if (source?.expiresAt > clock.now()) askedEarly.push(path);
     },
