@@ -99,6 +99,18 @@ export async function simulate(seed) {
     await device.runFor(Math.round(random.around(MINUTE, 6)));
   }
 
+  async function visitInPeace() {
+    await stayAway(2 * HOUR);
+    endFaults();
+    device.writesUntilFailure = Infinity;
+    await device.launch();
+    await device.runFor(MINUTE);
+    for (const { id, isSignedOut } of await readRoster(device.core.db)) {
+      if (isSignedOut) await signIn(id, 'reauthorise');
+    }
+    await device.runFor(5 * MINUTE);
+  }
+
   try {
     endFaults();
     referee.noteWorld();
@@ -118,15 +130,9 @@ export async function simulate(seed) {
       if (span > HOUR && random.chance(0.3)) device.clockError = random.int(-48, 48) * HOUR;
     }
 
-    await stayAway(2 * HOUR);
-    endFaults();
-    device.writesUntilFailure = Infinity;
-    await device.launch();
-    await device.runFor(MINUTE);
-    for (const { id, isSignedOut } of await readRoster(device.core.db)) {
-      if (isSignedOut) await signIn(id, 'reauthorise');
-    }
-    await device.runFor(5 * MINUTE);
+    // Twice, since a clock set back can hide one whole absence from the app.
+    await visitInPeace();
+    await visitInPeace();
 
     const roster = (await readRoster(device.core.db)).map(({ id }) => id);
     const kept = world.pilots.filter((pilot) => pilot !== doomed || roster.includes(doomed.id));
