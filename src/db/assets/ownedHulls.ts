@@ -15,6 +15,9 @@ export function readOwnedHulls(db: Db, ownerId: number) {
     .execute();
 }
 
+// Spares reading the goods of every owner who has none.
+const isInStock = (typeId: number) => sql<boolean>`instr(inventories.stock, ${`[${typeId},`}) > 0`;
+
 /** Who has a hull and where, the largest holding first. */
 export function readHullPlaces(db: Db, typeId: number) {
   return shownAssets(db, null)
@@ -22,6 +25,7 @@ export function readHullPlaces(db: Db, typeId: number) {
     .select(partyName('inventories.ownerId').as('ownerName'))
     .select(placeName('hangars.placeId').as('placeName'))
     .select(placeSecurity('hangars.placeId').as('security'))
+    .where(isInStock(typeId))
     .where('assets.typeId', '=', typeId)
     .groupBy(['inventories.ownerId', 'hangars.placeId'])
     .orderBy('quantity', 'desc')
