@@ -17,7 +17,7 @@ const SORTS = ['Name', 'Skill points', 'Wallet', 'Training end'].map((label) => 
   value: label,
   label,
 }));
-const OWNERS = FLEET.map(({ name }) => ({
+const OWNERS = FLEET.map((name) => ({
   value: name,
   label: name,
   leading: <Avatar name={name} />,
