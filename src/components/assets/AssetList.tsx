@@ -7,9 +7,9 @@ import { useAssetListing } from '@/hooks/assets';
 import { useOwnerScope } from '@/hooks/ownerScope';
 import { t } from '@/i18n';
 import { ExportButton } from '../csv/ExportButton';
-import { OwnerChip, ReadState } from '../shell';
+import { OwnerChip, OwnerChipRow, ReadState } from '../shell';
 import { PaneContext } from '../shell/Split';
-import { ChipRow, EmptyState, GroupedList, HStack, ListRow, NoMatches, SearchField, useLayout, type ListSection } from '../ui';
+import { EmptyState, GroupedList, HStack, ListRow, NoMatches, SearchField, useLayout, type ListSection } from '../ui';
 import { ItemRow } from './ItemRow';
 import { ListTotals } from './ListTotals';
 import { PlaceRow } from './PlaceRow';
@@ -72,10 +72,8 @@ export function AssetList() {
             {isRoomy && <OwnerChip />}
 <ExportButton sheet="assets" filter={filter} isDisabled={!listing.data?.totals.itemCount} />
           </HStack>
-          {narrowTo && !isRoomy && (
-            <ChipRow>
-              <OwnerChip />
-            </ChipRow>
+          {!isRoomy && (
+            <OwnerChipRow />
           )}
           {listing.data && <ListTotals listing={listing.data} />}
         </>

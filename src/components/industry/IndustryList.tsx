@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { OwnerChip, ReadState } from '@/components/shell';
+import { OwnerChip, OwnerChipRow, ReadState } from '@/components/shell';
 import {
   ChipChoice,
-  ChipRow,
   EmptyState,
   FilterBar,
   GroupedList,
@@ -78,9 +77,7 @@ export function IndustryList() {
               />
             </FilterBar>
           ) : (
-            <ChipRow>
-              <OwnerChip />
-            </ChipRow>
+            <OwnerChipRow />
           )}
         </>
       }

@@ -1,16 +1,10 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useMemo } from 'react';
 import type { KillmailReport } from '@/db/killmails/detail';
 import { fitText } from '@/features/killmails/fitText';
 import { partyLabel } from '@/features/names';
 import { t } from '@/i18n';
-import { ActionBar, Button, showToast } from '../ui';
-
-async function copy(text: string) {
-  const isCopied = await setStringAsync(text).catch(() => false);
-  if (isCopied) showToast(t('killmails.fitCopied'));
-  else showToast(t('common.actionFailed'), 'bad');
-}
+import { copyText } from '../shell/copyText';
+import { ActionBar, Button } from '../ui';
 
 export function CopyFit({ report: { wreck, victimName } }: { report: KillmailReport }) {
   const text = useMemo(
@@ -24,7 +18,7 @@ export function CopyFit({ report: { wreck, victimName } }: { report: KillmailRep
         variant="primary"
         icon="content-copy"
         label={t('killmails.copyFit')}
-        onPress={() => void copy(text)}
+        onPress={() => void copyText(text, t('killmails.fitCopied'))}
       />
     </ActionBar>
   );

@@ -7,10 +7,12 @@ import { useAccountOptions } from '../accounts/useAccountOptions';
 import { Portrait } from '../game';
 import { Button, ChoiceSheet, FilterChip, Thumbnail, useDisclosure } from '../ui';
 
-function choiceLabel(ownerIds: OwnerIds, owners: ReadonlyMap<number, Owner>) {
+type Wording = 'owners' | 'characters';
+
+function choiceLabel(wording: Wording, ownerIds: OwnerIds, owners: ReadonlyMap<number, Owner>) {
   const [firstId, ...otherIds] = ownerIds ?? [];
-  if (firstId === undefined) return t('shell.owners.all');
-  if (otherIds.length > 0) return t('shell.owners.some', { count: otherIds.length + 1 });
+  if (firstId === undefined) return t(`shell.${wording}.all`);
+  if (otherIds.length > 0) return t(`shell.${wording}.some`, { count: otherIds.length + 1 });
   return owners.get(firstId)?.name ?? '';
 }
 
@@ -22,9 +24,10 @@ export function OwnerChip({ charactersOnly }: { charactersOnly?: boolean }) {
   const [sheet, openSheet] = useDisclosure();
   if (!narrowTo) return null;
 
+  const wording = charactersOnly ? 'characters' : 'owners';
   const chosenIds = ownerIds ?? [];
   const wholeAccount = accounts.find(({ memberIds }) => xor(memberIds, chosenIds).length === 0);
-  const choice = wholeAccount?.label ?? choiceLabel(ownerIds, owners);
+  const choice = wholeAccount?.label ?? choiceLabel(wording, ownerIds, owners);
   const options = [
     ...accounts.map((account) => ({ ...account, leading: <Thumbnail icon="account-multiple" /> })),
     ...[...owners.values()]
@@ -58,7 +61,7 @@ export function OwnerChip({ charactersOnly }: { charactersOnly?: boolean }) {
         opensSheet
         icon="account-multiple"
         label={choice}
-        spokenLabel={t('shell.owners.spoken', { choice })}
+        spokenLabel={t(`shell.${wording}.spoken`, { choice })}
         isActive={ownerIds !== null}
         onPress={openSheet}
         testID="owner-chip"
@@ -66,10 +69,10 @@ export function OwnerChip({ charactersOnly }: { charactersOnly?: boolean }) {
       <ChoiceSheet
         {...sheet}
         isMultiple
-        title={t('shell.owners.title')}
-        searchPlaceholder={t('shell.owners.find')}
+        title={t(`shell.${wording}.title`)}
+        searchPlaceholder={t(`shell.${wording}.find`)}
         header={
-          <Button label={t('shell.owners.showAll')} isDisabled={!ownerIds} onPress={showEveryone} />
+          <Button label={t('shell.showEveryone')} isDisabled={!ownerIds} onPress={showEveryone} />
         }
         options={options}
         value={ticked}

@@ -3,6 +3,7 @@ export { CombinedScreen } from './CombinedScreen';
 export { goTo } from './destinations';
 export { NotFoundScreen } from './NotFoundScreen';
 export { OwnerChip } from './OwnerChip';
+export { OwnerChipRow } from './OwnerChipRow';
 export { NoCharacters, ReadState } from './ReadState';
 export { Screen } from './Screen';
 export { Split, useDetailParam } from './Split';

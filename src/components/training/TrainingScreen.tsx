@@ -7,9 +7,9 @@ import { useRoster } from '@/hooks/roster';
 import { useNow } from '@/hooks/useNow';
 import { t } from '@/i18n';
 import { FarmList } from '../coaching/FarmList';
-import { CombinedScreen, NoCharacters, OwnerChip } from '../shell';
+import { CombinedScreen, NoCharacters, OwnerChipRow } from '../shell';
 import { useViewParam } from '../shell/useViewParam';
-import { ChipRow, FigureStrip, GroupedList, NoMatches, Tabs } from '../ui';
+import { FigureStrip, GroupedList, NoMatches, Tabs } from '../ui';
 import { TrainingRow } from './TrainingRow';
 
 const TRAINING_SECTION_IDS = ['queue', 'skills'];
@@ -50,9 +50,7 @@ function TrainingList() {
           },
         ]}
       />
-      <ChipRow>
-        <OwnerChip charactersOnly />
-      </ChipRow>
+      <OwnerChipRow charactersOnly />
     </>
   );
 

@@ -1,8 +1,8 @@
 import { groupBy, sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Portrait } from '@/components/game';
-import { OwnerChip } from '@/components/shell';
-import { ChipRow, GroupedList, ListRow } from '@/components/ui';
+import { OwnerChipRow } from '@/components/shell';
+import { GroupedList, ListRow } from '@/components/ui';
 import type { WalletBalance } from '@/db/wallet/balances';
 import { formatCompactIsk, formatIsk } from '@/features/format';
 import { PERSONAL_DIVISION } from '@/features/owners';
@@ -31,9 +31,7 @@ export function BalancesView({ header, onOpen }: BalancesViewProps) {
       header={
         <>
           {header}
-          <ChipRow>
-            <OwnerChip />
-          </ChipRow>
+          <OwnerChipRow />
         </>
       }
       sections={Object.entries(groups).map(([label, rows]) => ({

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { OwnerChip } from '@/components/shell';
-import { ChipRow, GroupedList, ListRow, Meter, Toned } from '@/components/ui';
+import { OwnerChipRow } from '@/components/shell';
+import { GroupedList, ListRow, Meter, Toned } from '@/components/ui';
 import { formatCompact, formatCompactIsk, formatPercent } from '@/features/format';
 import type { CashFlow } from '@/features/wallet/cashFlow';
 import { kindLabel } from '@/features/wallet/wording';
@@ -33,9 +33,7 @@ export function SourcesView({ header }: { header: ReactNode }) {
       header={
         <>
           {header}
-          <ChipRow>
-            <OwnerChip />
-          </ChipRow>
+          <OwnerChipRow />
         </>
       }
       sections={flow.data ? sectionsOf(flow.data) : []}

@@ -17,7 +17,7 @@ export function WealthRow({ wealth, richest }: { wealth: OwnerWealth; richest: n
       title={owner?.name ?? ''}
       subtitle={isCompact && isWhole ? null : partsLine(wealth)}
       subtitleTone={isWhole ? 'muted' : 'attention'}
-      value={formatIsk(total)}
+      value={formatIsk(Math.round(total))}
       valueTone="plain"
       footer={<WealthBar wealth={wealth} max={richest} />}
       onPress={() =>

@@ -5,8 +5,8 @@ import { useOwnerScope } from '@/hooks/ownerScope';
 import { useOwners } from '@/hooks/roster';
 import { useWealth } from '@/hooks/wealth';
 import { t } from '@/i18n';
-import { CombinedScreen, OwnerChip, ReadState } from '../shell';
-import { AppText, ChipRow, EmptyState, GroupedList } from '../ui';
+import { CombinedScreen, OwnerChipRow, ReadState } from '../shell';
+import { AppText, EmptyState, GroupedList } from '../ui';
 import { WealthRow } from './WealthRow';
 import { WealthSummary } from './WealthSummary';
 
@@ -27,11 +27,7 @@ function WealthList() {
     <GroupedList
       header={
         <>
-          {owners.size > 1 && (
-            <ChipRow>
-              <OwnerChip />
-            </ChipRow>
-          )}
+          {owners.size > 1 && <OwnerChipRow />}
           {richest && <WealthSummary {...sumWealth(shown)} />}
         </>
       }

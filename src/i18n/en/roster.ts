@@ -30,6 +30,8 @@ export const roster = {
     title: 'Remove %{name}?',
     message:
       'Its sign-in and everything saved about it will be deleted from this device, including history that the game no longer keeps. Nothing changes in the game.',
+    lastDirector:
+      '%{message}\n\nIt is the last director of %{corporation}, whose wallets, assets, orders, contracts, jobs and history will be deleted too.',
     done: '%{name} was removed',
   },
   sync: {

@@ -18,10 +18,17 @@ export const shell = {
     title: 'Show owners',
     all: 'All owners',
     some: '%{count} owners',
-    showAll: 'Show everyone',
     find: 'Find an owner',
     spoken: 'Owners: %{choice}',
   },
+  characters: {
+    title: 'Show characters',
+    all: 'All characters',
+    some: '%{count} characters',
+    find: 'Find a character',
+    spoken: 'Characters: %{choice}',
+  },
+  showEveryone: 'Show everyone',
   syncFailed: '%{section} did not sync for %{owners}',
   saveFailed: 'That could not be saved. Nothing was changed.',
   noCharacters: {
