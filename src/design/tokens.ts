@@ -68,6 +68,8 @@ export const TOUCH_TARGET = 44;
 
 /** Text follows the system's size up to 200%. */
 export const MAX_FONT_SCALE = 2;
+/** Titles start large, and would leave little room for what is under them. */
+export const MAX_TITLE_SCALE = 1.4;
 
 export const opacity = { pressed: 0.7, disabled: 0.45 } as const;
 

@@ -15,8 +15,8 @@ interface AdviceProps {
 /** Something worth setting up, with the button that does it. It fills a card or a row of one. */
 export function Advice({ icon, tone = 'accent', title, message, action, onDismiss }: AdviceProps) {
   return (
-    <VStack style={styles.advice}>
-      <HStack gap="md" align="flex-start">
+    <HStack wraps justify="flex-end" style={styles.advice}>
+      <HStack gap="md" align="flex-start" style={styles.words}>
         <Icon name={icon} tone={tone} />
         <VStack gap="none" fills>
           <AppText variant="strong">{title}</AppText>
@@ -25,12 +25,16 @@ export function Advice({ icon, tone = 'accent', title, message, action, onDismis
           </AppText>
         </VStack>
       </HStack>
-      <HStack wraps justify="flex-end">
+      <HStack wraps justify="flex-end" style={styles.buttons}>
         {onDismiss && <Button variant="quiet" label={t('agenda.notNow')} onPress={onDismiss} />}
         <Button {...action} />
       </HStack>
-    </VStack>
+    </HStack>
   );
 }
 
-const styles = StyleSheet.create({ advice: { padding: space.md } });
+const styles = StyleSheet.create({
+  advice: { padding: space.md },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+  buttons: { flexShrink: 1 },
+});

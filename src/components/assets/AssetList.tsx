@@ -7,9 +7,17 @@ import { useAssetListing } from '@/hooks/assets';
 import { useOwnerScope } from '@/hooks/ownerScope';
 import { t } from '@/i18n';
 import { ExportButton } from '../csv/ExportButton';
-import { OwnerChip, OwnerChipRow, ReadState } from '../shell';
+import { OwnerChip, ReadState } from '../shell';
 import { PaneContext } from '../shell/Split';
-import { EmptyState, GroupedList, HStack, ListRow, NoMatches, SearchField, useLayout, type ListSection } from '../ui';
+import {
+  EmptyState,
+  FilterBar,
+  GroupedList,
+  ListRow,
+  NoMatches,
+  useLayout,
+  type ListSection,
+} from '../ui';
 import { ItemRow } from './ItemRow';
 import { ListTotals } from './ListTotals';
 import { PlaceRow } from './PlaceRow';
@@ -67,15 +75,15 @@ export function AssetList() {
     <GroupedList
       header={
         <>
-          <HStack>
-            <SearchField fills value={search} onChangeText={setSearch} placeholder={t('assets.search')} />
-            {isRoomy && <OwnerChip />}
-<ExportButton sheet="assets" filter={filter} isDisabled={!listing.data?.totals.itemCount} />
-          </HStack>
-          {!isRoomy && (
-            <OwnerChipRow />
-          )}
           {listing.data && <ListTotals listing={listing.data} />}
+          <FilterBar value={search} onChangeText={setSearch} placeholder={t('assets.search')}>
+            <OwnerChip />
+            <ExportButton
+              sheet="assets"
+              filter={filter}
+              isDisabled={!listing.data?.totals.itemCount}
+            />
+          </FilterBar>
         </>
       }
       sections={listing.data?.sections.map(sectionOf) ?? []}

@@ -10,7 +10,8 @@ const counted = (name: 'items' | 'places' | 'quantity' | 'stacks', count: number
 });
 
 export function ListTotals({ listing: { isSearch, totals } }: { listing: AssetListing }) {
-  if (totals.itemCount === 0) return null;
+  // A search that finds nothing keeps them, or the field below would jump as the player types.
+  if (totals.itemCount === 0 && !isSearch) return null;
   const value: LabelledFigure = {
     label: t('assets.figures.value'),
     value: formatCompactIsk(totals.value),

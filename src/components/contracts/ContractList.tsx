@@ -3,10 +3,9 @@ import { OwnerChip, ReadState } from '@/components/shell';
 import {
   EmptyState,
   FigureStrip,
+  FilterBar,
   GroupedList,
-  HStack,
   NoMatches,
-  SearchField,
   Segmented,
 } from '@/components/ui';
 import type { ContractFilter } from '@/db/contracts';
@@ -71,15 +70,9 @@ export function ContractList() {
             value={view}
             onChange={setView}
           />
-          <HStack>
-            <SearchField
-              fills
-              value={search}
-              onChangeText={setSearch}
-              placeholder={t('contracts.search')}
-            />
+          <FilterBar value={search} onChangeText={setSearch} placeholder={t('contracts.search')}>
             <OwnerChip />
-          </HStack>
+          </FilterBar>
         </>
       }
       sections={[

@@ -1,4 +1,5 @@
 import type { Corporation } from '@/db/corporations';
+import { MAX_TITLE_SCALE } from '@/design/tokens';
 import { formatAmount, formatCount, joinFacts } from '@/features/format';
 import { partsLine } from '@/features/wealth/wording';
 import { useOwnerWealth } from '@/hooks/wealth';
@@ -23,7 +24,11 @@ function CorporationCard({ id, name, ticker, memberCount }: Corporation) {
         <HStack gap="md">
           <Portrait id={id} size="md" />
           <VStack gap="none" fills>
-            <AppText role="heading" aria-level={2} variant="figure">
+            <AppText
+              role="heading"
+              aria-level={2}
+              variant="figure"
+              maxFontSizeMultiplier={MAX_TITLE_SCALE}>
               {name}
             </AppText>
             <AppText variant="detail" tone="soft">

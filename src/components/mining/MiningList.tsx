@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ExportButton } from '@/components/csv/ExportButton';
 import { OwnerChip, ReadState } from '@/components/shell';
-import { EmptyState, GroupedList, HStack, Segmented } from '@/components/ui';
+import { ChipRow, EmptyState, GroupedList, Segmented } from '@/components/ui';
 import type { MiningFilter } from '@/db/mining';
 import {
   firstDayOf,
@@ -35,13 +35,6 @@ export function MiningList() {
       header={
         <>
           {days.length > 0 && <MiningSummary days={days} period={period} now={now} />}
-          <HStack>
-            <HStack fills wraps>
-              <OwnerChip charactersOnly />
-              <PeriodChip value={period} onChange={setPeriod} />
-            </HStack>
-            {days.length > 0 && <ExportButton sheet="mining" filter={filter} />}
-          </HStack>
           {days.length > 0 && (
             <Segmented
               label={t('mining.grouping')}
@@ -53,6 +46,11 @@ export function MiningList() {
               onChange={setGrouping}
             />
           )}
+          <ChipRow>
+            <OwnerChip charactersOnly />
+            <PeriodChip value={period} onChange={setPeriod} />
+            {days.length > 0 && <ExportButton sheet="mining" filter={filter} />}
+          </ChipRow>
         </>
       }
       sections={[{ key: 'shares', rows }]}

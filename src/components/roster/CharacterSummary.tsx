@@ -5,7 +5,7 @@ import { useIsSyncing } from '@/hooks/sync';
 import { useTraining } from '@/hooks/training';
 import { t } from '@/i18n';
 import { Portrait } from '../game';
-import { AppText, HStack, Icon, VStack } from '../ui';
+import { AppText, HStack, Icon, useLayout, VStack } from '../ui';
 import { TrainingLine } from '../training/TrainingLine';
 
 export interface CharacterSummaryProps {
@@ -19,6 +19,7 @@ export function CharacterSummary({ character, isActive, alerts }: CharacterSumma
   const { id, name, wallet } = character;
   const { training, now } = useTraining(character);
   const isSyncing = useIsSyncing([id]);
+  const { isStacked } = useLayout();
   const sp = totalSpOf(character, now);
   const badge = {
     count: alerts,
@@ -30,9 +31,13 @@ export function CharacterSummary({ character, isActive, alerts }: CharacterSumma
     <HStack gap="md">
       <Portrait id={id} size="md" isActive={isActive} badge={badge} />
       <VStack fills gap="none">
-        <HStack>
-          <HStack fills gap="xs">
-            <AppText variant="name" numberOfLines={1} style={styles.name} testID="roster-name">
+        <HStack wraps style={styles.heading}>
+          <HStack fills={!isStacked} gap="xs" style={isStacked && styles.ownLine}>
+            <AppText
+              variant="name"
+              numberOfLines={isStacked ? undefined : 1}
+              style={styles.name}
+              testID="roster-name">
               {name}
             </AppText>
             {isSyncing && (
@@ -63,6 +68,8 @@ export function CharacterSummary({ character, isActive, alerts }: CharacterSumma
 }
 
 const styles = StyleSheet.create({
+  heading: { rowGap: 0 },
+  ownLine: { width: '100%' },
   name: { flexShrink: 1 },
   wallet: { minWidth: 54 },
 });

@@ -12,6 +12,7 @@ import {
   IconButton,
   SearchField,
   useDisclosure,
+  useLayout,
   type IconName,
 } from '../ui';
 
@@ -40,6 +41,7 @@ interface RosterToolsProps {
 
 export function RosterTools({ search, onSearch, account, onNarrow, onArrange }: RosterToolsProps) {
   const [sort, setSort] = useSetting('rosterSort');
+  const { isStacked } = useLayout();
   const [sheet, openSheet] = useDisclosure();
   const [accountSheet, chooseAccount] = useDisclosure();
   const { add, isBusy } = useSignIn();
@@ -53,7 +55,12 @@ export function RosterTools({ search, onSearch, account, onNarrow, onArrange }: 
   return (
     <>
       <HStack>
-        <SearchField fills value={search} onChangeText={onSearch} placeholder={t('roster.find')} />
+        <SearchField
+          fills
+          value={search}
+          onChangeText={onSearch}
+          placeholder={t(isStacked ? 'common.search' : 'roster.find')}
+        />
         <IconButton
           icon="account-filter-outline"
           tone={account && 'accent'}

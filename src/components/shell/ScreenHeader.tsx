@@ -1,7 +1,7 @@
 import { router, useNavigation, type Href } from 'expo-router';
 import { use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { space, TOUCH_TARGET } from '@/design/tokens';
+import { MAX_TITLE_SCALE, space, TOUCH_TARGET } from '@/design/tokens';
 import { useActiveCharacter } from '@/hooks/roster';
 import { t } from '@/i18n';
 import { Portrait } from '../game';
@@ -38,13 +38,15 @@ function ActiveCharacterButton() {
 
 export function ScreenHeader({ title, subtitle, parent, leading, actions }: ScreenHeaderProps) {
   const navigation = useNavigation();
-  const { isWide } = useLayout();
+  const { isWide, isShort } = useLayout();
   const pane = use(PaneContext);
   const hasBack = parent !== undefined && pane !== 'detail';
   const hasMenu = parent === undefined && !isWide;
 
   return (
-    <HStack gap="xxs" style={[styles.header, (hasBack || hasMenu) && styles.besideButton]}>
+    <HStack
+      gap="xxs"
+      style={[styles.header, isShort && styles.low, (hasBack || hasMenu) && styles.besideButton]}>
       {hasBack && (
         <IconButton
           variant="bare"
@@ -63,15 +65,19 @@ export function ScreenHeader({ title, subtitle, parent, leading, actions }: Scre
       )}
       <HStack gap="md" fills>
         {leading}
-        <VStack gap="none" fills>
-          <AppText role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+        <VStack gap="none" fills style={isShort && styles.oneLine}>
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}>
             {title}
           </AppText>
           {subtitle ? (
             <AppText
               variant="caption"
               tone="muted"
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={MAX_TITLE_SCALE}
               testID="screen-subtitle">
               {subtitle}
             </AppText>
@@ -91,6 +97,8 @@ const styles = StyleSheet.create({
     paddingLeft: space.gutter,
     paddingRight: space.sm,
   },
+  low: { minHeight: TOUCH_TARGET, paddingVertical: space.xxs },
+  oneLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.md },
   besideButton: { paddingLeft: space.xs },
   portrait: { width: TOUCH_TARGET, height: TOUCH_TARGET },
 });

@@ -4,7 +4,6 @@ import { RACES } from '@/features/ships/races';
 import { t } from '@/i18n';
 import {
   Button,
-  ChipRow,
   ChoiceSheet,
   FilterChip,
   HStack,
@@ -106,7 +105,7 @@ function MoreFiltersChip({ view, onChange, hasCharacter }: HullFiltersProps) {
 export function HullFilters(props: HullFiltersProps) {
   const { view, onChange, hasCharacter } = props;
   return (
-    <ChipRow>
+    <>
       <ClassChip {...props} />
       <MoreFiltersChip {...props} />
       {hasCharacter && (
@@ -116,6 +115,6 @@ export function HullFilters(props: HullFiltersProps) {
           onPress={() => onChange({ isNearestFirst: !view.isNearestFirst })}
         />
       )}
-    </ChipRow>
+    </>
   );
 }

@@ -10,7 +10,7 @@ import {
 import { useActiveCharacter, useRoster } from '@/hooks/roster';
 import { useTrainee } from '@/hooks/skills';
 import { t } from '@/i18n';
-import { AppText, Button, EmptyState, GroupedList, SearchField, Segmented } from '../ui';
+import { AppText, Button, Card, EmptyState, FilterBar, GroupedList, Meter, Segmented } from '../ui';
 import { HullFilters } from './HullFilters';
 import { HullRow } from './HullRow';
 
@@ -20,11 +20,24 @@ interface HullListProps {
   onOpen(typeId: number): void;
 }
 
-function verdictOn(hulls: readonly BrowsedHull[], name: string | undefined) {
-  if (!name) return t('ships.noCharacter');
-  if (!hulls[0]?.readiness) return t('skills.ranking.unsynced', { names: name });
+function Verdict({ hulls, name }: { hulls: readonly BrowsedHull[]; name: string | undefined }) {
   const flyable = hulls.filter(({ readiness }) => readiness?.isReady).length;
-  return t('ships.flies', { name, flyable, total: hulls.length });
+  const isJudged = !!hulls[0]?.readiness;
+
+  function words() {
+    if (!name) return t('ships.noCharacter');
+    if (!isJudged) return t('skills.ranking.unsynced', { names: name });
+    return t('ships.flies', { name, flyable, total: hulls.length });
+  }
+
+  return (
+    <Card>
+      <AppText variant="label" tone={isJudged ? 'plain' : 'soft'} testID="hull-verdict">
+        {words()}
+      </AppText>
+      {isJudged && <Meter value={flyable / hulls.length} />}
+    </Card>
+  );
 }
 
 export function HullList({ hulls, selectedId, onOpen }: HullListProps) {
@@ -49,11 +62,7 @@ export function HullList({ hulls, selectedId, onOpen }: HullListProps) {
     <GroupedList
       header={
         <>
-          <SearchField
-            value={view.search}
-            onChangeText={(search) => change({ search })}
-            placeholder={t('ships.search')}
-          />
+          <Verdict hulls={hulls} name={judged?.name} />
           {hasCharacter && (
             <Segmented
               label={t('ships.ability.label')}
@@ -62,10 +71,12 @@ export function HullList({ hulls, selectedId, onOpen }: HullListProps) {
               onChange={(ability) => change({ ability })}
             />
           )}
-          <HullFilters hulls={hulls} view={view} onChange={change} hasCharacter={hasCharacter} />
-          <AppText variant="detail" tone="soft" testID="hull-verdict">
-            {verdictOn(hulls, judged?.name)}
-          </AppText>
+          <FilterBar
+            value={view.search}
+            onChangeText={(search) => change({ search })}
+            placeholder={t('ships.search')}>
+            <HullFilters hulls={hulls} view={view} onChange={change} hasCharacter={hasCharacter} />
+          </FilterBar>
         </>
       }
       sections={sections}

@@ -22,12 +22,14 @@ export function HullRow({ hull, readiness, owned, showsClass, ...press }: HullRo
       title={hull.name}
       subtitle={showsClass ? describeHull(hull) : raceNameOf(hull)}
       trailing={
-        <>
-          {owned > 0 && <Pill tone="accent" label={t('ships.owned')} />}
-          {readiness?.isReady && (
-            <ReadyPill label={t('ships.ability.canFly')} needsOmega={readiness.needsOmega} />
-          )}
-        </>
+        (owned > 0 || readiness?.isReady) && (
+          <>
+            {owned > 0 && <Pill tone="accent" label={t('ships.owned')} />}
+            {readiness?.isReady && (
+              <ReadyPill label={t('ships.ability.canFly')} needsOmega={readiness.needsOmega} />
+            )}
+          </>
+        )
       }
       value={readiness && !readiness.isReady ? formatWait(readiness) : null}
     />

@@ -4,9 +4,10 @@ import { levelProgress } from '@/features/training/queue';
 import type { CharacterTraining } from '@/features/training/standing';
 import { entryLabel, stoppageNote } from '@/features/training/wording';
 import { TrainingPill } from './TrainingPill';
-import { AppText, HStack, Meter, VStack } from '../ui';
+import { AppText, HStack, Meter, useLayout, VStack } from '../ui';
 
 export function TrainingLine({ training, now }: { training: CharacterTraining; now: number }) {
+  const { isStacked } = useLayout();
   if (training.state !== 'training') {
     return (
       <HStack wraps style={styles.stopped}>
@@ -21,8 +22,12 @@ export function TrainingLine({ training, now }: { training: CharacterTraining; n
   const { current } = training;
   return (
     <>
-      <HStack>
-        <AppText variant="detail" tone="soft" numberOfLines={1} style={styles.skill}>
+      <HStack wraps style={styles.line}>
+        <AppText
+          variant="detail"
+          tone="soft"
+          numberOfLines={isStacked ? undefined : 1}
+          style={isStacked ? styles.ownLine : styles.skill}>
           {entryLabel(current)}
         </AppText>
         <AppText variant="detail">{formatSpan(current.endsAt - now)}</AppText>
@@ -41,6 +46,8 @@ export function TrainingLine({ training, now }: { training: CharacterTraining; n
 
 const styles = StyleSheet.create({
   stopped: { minHeight: 32, alignContent: 'center' },
+  line: { rowGap: 0 },
+  ownLine: { width: '100%' },
   skill: { flex: 1 },
   // Fits the longest date, so that the meters are one length from row to row.
   end: { minWidth: 108 },

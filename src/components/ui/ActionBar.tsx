@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, space, widths } from '@/design/tokens';
+import { useLayout } from './useLayout';
 
 /** Holds a screen's main action under its list, clear of the home bar. */
 export function ActionBar({ children }: { children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
+  const margin = useLayout().isShort ? space.xs : space.md;
   return (
-    <View style={[styles.bar, { paddingBottom: bottom + space.md }]}>
+    <View style={[styles.bar, { paddingTop: margin, paddingBottom: bottom + margin }]}>
       <View style={styles.actions}>{children}</View>
     </View>
   );
@@ -15,7 +17,6 @@ export function ActionBar({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   bar: {
-    paddingTop: space.md,
     paddingHorizontal: space.gutter,
     borderTopWidth: 1,
     borderTopColor: palette.card,

@@ -4,6 +4,7 @@ import { AppText } from './AppText';
 import { ButtonFace } from './ButtonFace';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
+import { useLayout } from './useLayout';
 
 const LOOKS = {
   primary: { face: 'gold', tone: 'ink', text: 'heading' },
@@ -43,6 +44,7 @@ export function Button({
   testID,
 }: ButtonProps) {
   const { face, tone, text } = LOOKS[variant];
+  const { isStacked } = useLayout();
   const color = tone === 'ink' ? palette.ink : tones[tone];
   return (
     <Tappable
@@ -52,12 +54,17 @@ export function Button({
       aria-busy={isBusy}
       hasHaptic={variant === 'primary'}
       testID={testID}
-      style={[styles.button, variant === 'primary' && styles.primary, fills && styles.fills]}>
+      style={[
+        styles.button,
+        variant === 'primary' && styles.primary,
+        fills && styles.fills,
+        isStacked && styles.tight,
+      ]}>
       {face && <ButtonFace gradient={face} />}
       {isBusy ? (
         <ActivityIndicator aria-hidden color={color} />
       ) : (
-        icon && <Icon name={icon} size="sm" tone={tone} />
+        icon && !isStacked && <Icon name={icon} size="sm" tone={tone} />
       )}
       <AppText
         variant={text}
@@ -82,6 +89,7 @@ const styles = StyleSheet.create({
   },
   primary: { minHeight: 48 },
   fills: { flex: 1, minWidth: '40%' },
+  tight: { paddingHorizontal: space.sm },
   label: { flexShrink: 1 },
   // Oxanium sits high in its line.
   lowered: { paddingTop: space.xxs },

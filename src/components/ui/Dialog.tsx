@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { palette, radius, shadows, space, widths } from '@/design/tokens';
+import { MAX_TITLE_SCALE, palette, radius, shadows, space, widths } from '@/design/tokens';
 import { AppText } from './AppText';
 import { HStack } from './Stacks';
 
@@ -44,7 +44,11 @@ export function Dialog({
             { paddingTop: top + space.lg, paddingBottom: bottom + space.lg },
           ]}>
           <View style={styles.window}>
-            <AppText role="heading" aria-level={2} variant="figure">
+            <AppText
+              role="heading"
+              aria-level={2}
+              variant="figure"
+              maxFontSizeMultiplier={MAX_TITLE_SCALE}>
               {title}
             </AppText>
             {message ? <AppText tone="soft">{message}</AppText> : null}

@@ -5,6 +5,7 @@ import { t } from '@/i18n';
 import { AppText } from './AppText';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
+import { useLayout } from './useLayout';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -27,13 +28,18 @@ export function EmptyState({
   tone = 'accent',
   testID,
 }: EmptyStateProps) {
+  const { isShort } = useLayout();
   return (
-    <View testID={testID} style={styles.state}>
-      <View style={[styles.orbit, { borderColor: wash(tone) }]}>
-        <View style={[styles.disc, { borderColor: rim(tone), backgroundColor: wash(tone) }]}>
-          <Icon name={icon} size="xl" tone={tone} />
+    <View testID={testID} style={[styles.state, isShort && styles.low]}>
+      {isShort ? (
+        <Icon name={icon} size="xl" tone={tone} />
+      ) : (
+        <View style={[styles.orbit, { borderColor: wash(tone) }]}>
+          <View style={[styles.disc, { borderColor: rim(tone), backgroundColor: wash(tone) }]}>
+            <Icon name={icon} size="xl" tone={tone} />
+          </View>
         </View>
-      </View>
+      )}
       <AppText role="heading" aria-level={2} variant="figure" align="center">
         {title}
       </AppText>
@@ -70,6 +76,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xl,
     paddingVertical: space.xxl,
   },
+  low: { maxWidth: widths.sheet, paddingVertical: space.md },
   orbit: { marginBottom: space.sm, padding: space.md, borderWidth: 1, borderRadius: radius.round },
   disc: {
     width: 76,

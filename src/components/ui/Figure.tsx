@@ -12,8 +12,9 @@ interface FigureProps {
   testID?: string;
 }
 
-/** The width of an Oxanium digit, in ems. Separators are narrower, which leaves a margin. */
-const DIGIT_WIDTH = 0.58;
+/** Widths in Oxanium, in ems, with a little to spare. */
+const DIGIT_WIDTH = 0.6;
+const SEPARATOR_WIDTH = 0.3;
 const UNIT_SCALE = 0.5;
 const CARD_MARGINS = 2 * (space.gutter + space.md);
 
@@ -21,7 +22,9 @@ const CARD_MARGINS = 2 * (space.gutter + space.md);
 export function Figure({ label, value, unit = '', tone = 'isk', testID }: FigureProps) {
   const screen = useWindowDimensions();
   const { width, onLayout } = useMeasuredWidth();
-  const ems = (value.length + unit.length * UNIT_SCALE) * DIGIT_WIDTH;
+  const separators = value.match(/[,.]/g)?.length ?? 0;
+  const digits = value.length - separators + unit.length * UNIT_SCALE;
+  const ems = digits * DIGIT_WIDTH + separators * SEPARATOR_WIDTH;
   const fontSize = Math.min(
     typeScale.hero.fontSize * Math.min(screen.fontScale, MAX_FONT_SCALE),
     (width || screen.width - CARD_MARGINS) / ems

@@ -27,7 +27,12 @@ export function FigureStrip({
         <View
           key={figure.label}
           accessible
-          style={[styles.cell, columns === 2 && styles.half, columns === 3 && styles.third]}>
+          style={[
+            styles.cell,
+            columns === 2 && styles.half,
+            columns === 3 && styles.third,
+            isShort && styles.oneLine,
+          ]}>
           <AppText variant="caption" tone="muted">
             {figure.label}
           </AppText>
@@ -47,7 +52,8 @@ const styles = StyleSheet.create({
     columnGap: 0,
     rowGap: space.sm,
   },
-  cell: { flexGrow: 1, maxWidth: '100%', paddingRight: space.sm, gap: 1 },
+  cell: { flexGrow: 1, maxWidth: '100%', paddingRight: space.sm, rowGap: 1 },
+  oneLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
   third: { minWidth: '31%' },
   half: { flexGrow: 0, minWidth: '49%' },
 });

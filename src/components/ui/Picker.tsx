@@ -18,6 +18,7 @@ import { RowContent, rowStyles } from './RowContent';
 import { SearchField } from './SearchField';
 import { VStack } from './Stacks';
 import { Tappable } from './Tappable';
+import { useLayout } from './useLayout';
 
 interface PickerProps<Value extends OptionValue> {
   label: string;
@@ -42,6 +43,7 @@ export function Picker<Value extends OptionValue>({
   testID,
 }: PickerProps<Value>) {
   const menu = useRef<IDropdownRef>(null);
+  const { hasLargeText } = useLayout();
   const [search, setSearch] = useState('');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
@@ -117,7 +119,7 @@ export function Picker<Value extends OptionValue>({
         placeholderStyle={styles.hidden}
         selectedTextStyle={styles.hidden}
         backgroundColor={palette.scrim}
-        containerStyle={[styles.menu, opensAtRight && styles.atRight]}
+        containerStyle={[styles.menu, hasLargeText && styles.wider, opensAtRight && styles.atRight]}
       />
       <ChoiceSheet
         isOpen={isSheetOpen}
@@ -148,5 +150,6 @@ const styles = StyleSheet.create({
     backgroundColor: palette.card,
     boxShadow: shadows.floating,
   },
+  wider: { minWidth: 344 },
   atRight: { left: 0, alignSelf: 'flex-end', marginRight: space.gutter },
 });

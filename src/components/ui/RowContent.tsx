@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { palette, space, type Tone } from '@/design/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useLayout } from './useLayout';
 
 export interface RowContentProps {
   /** A string, or text with `Toned` parts. */
@@ -41,14 +42,16 @@ export function RowContent({
   trailing,
   footer,
 }: RowContentProps) {
+  const { isStacked } = useLayout();
+  const align = isStacked ? undefined : 'right';
   return (
     <>
       {leading}
       {icon && <Icon name={icon} tone={iconTone} />}
       <View style={styles.body}>
-        <View style={styles.line}>
-          <View style={styles.words}>
-            <AppText variant="label" tone={titleTone} numberOfLines={3}>
+        <View style={[styles.line, isStacked && stacked.line]}>
+          <View style={isStacked ? stacked.words : styles.words}>
+            <AppText variant="label" tone={titleTone}>
               {title}
             </AppText>
             {subtitle ? (
@@ -57,19 +60,26 @@ export function RowContent({
               </AppText>
             ) : null}
           </View>
-          {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+          {trailing ? (
+            <View style={[styles.trailing, isStacked && stacked.line]}>{trailing}</View>
+          ) : null}
           {value || subValue ? (
-            <View style={[styles.values, Boolean(trailing) && styles.column]}>
+            <View
+              style={[
+                styles.values,
+                Boolean(trailing) && styles.column,
+                isStacked && stacked.values,
+              ]}>
               {value ? (
                 <AppText
                   variant={valueTone ? 'strong' : 'detail'}
                   tone={valueTone ?? 'soft'}
-                  align="right">
+                  align={align}>
                   {value}
                 </AppText>
               ) : null}
               {subValue ? (
-                <AppText variant="caption" tone={subValueTone} align="right">
+                <AppText variant="caption" tone={subValueTone} align={align}>
                   {subValue}
                 </AppText>
               ) : null}
@@ -116,4 +126,10 @@ const styles = StyleSheet.create({
   values: { maxWidth: '100%' },
   // Wide enough for a span, so that the pips before it line up from row to row.
   column: { minWidth: 52 },
+});
+
+const stacked = StyleSheet.create({
+  line: { justifyContent: 'flex-start' },
+  words: { width: '100%' },
+  values: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.md },
 });

@@ -5,7 +5,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
-import { palette, radius, space } from '@/design/tokens';
+import { MAX_TITLE_SCALE, palette, radius, space } from '@/design/tokens';
 import { t } from '@/i18n';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -39,6 +39,7 @@ export function SheetHeading({ title }: { title: string }) {
           aria-level={2}
           variant="figure"
           numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
           style={styles.title}>
           {title}
         </AppText>

@@ -6,6 +6,7 @@ import { Card } from './Card';
 import { CoverImage } from './CoverImage';
 import { Icon, type IconName } from './Icon';
 import { HStack } from './Stacks';
+import { useLayout } from './useLayout';
 
 interface ShowcaseProps {
   /** A square picture, such as a ship's render. */
@@ -15,11 +16,13 @@ interface ShowcaseProps {
   children?: ReactNode;
 }
 
-const PICTURE = 156;
+const PICTURE = { usual: 156, short: 88 };
 
 /** The lit stage that a ship's or a killmail's page opens with. */
 export function Showcase({ uri, icon, children }: ShowcaseProps) {
   const glowId = useId();
+  const { isShort } = useLayout();
+  const side = isShort ? PICTURE.short : PICTURE.usual;
   return (
     <Card isFlush>
       <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
@@ -31,8 +34,8 @@ export function Showcase({ uri, icon, children }: ShowcaseProps) {
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${glowId})`} />
       </Svg>
-      <View style={styles.stage}>
-        <View aria-hidden style={styles.picture}>
+      <View style={[styles.stage, isShort && styles.oneLine]}>
+        <View aria-hidden style={[styles.picture, { width: side, height: side }]}>
           <Icon name={icon} size="xl" tone="muted" />
           <CoverImage uri={uri} />
         </View>
@@ -48,10 +51,9 @@ export function Showcase({ uri, icon, children }: ShowcaseProps) {
 
 const styles = StyleSheet.create({
   stage: { gap: space.md, padding: space.md },
+  oneLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   picture: {
     alignSelf: 'center',
-    width: PICTURE,
-    height: PICTURE,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

@@ -11,7 +11,7 @@ interface StackProps extends ViewProps {
 
 export function VStack({ gap = 'sm', align, justify, fills, style, ...props }: StackProps) {
   const layout = {
-    gap: gap === 'none' ? 0 : space[gap],
+    gap: gap === 'none' ? undefined : space[gap],
     alignItems: align,
     justifyContent: justify,
   };

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space, type Tone } from '@/design/tokens';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -18,8 +18,6 @@ interface TileProps {
   testID?: string;
 }
 
-const LARGE_TEXT = 1.4;
-
 /** A live figure that opens its view. It belongs in a `TileGrid`. */
 export function Tile({
   icon,
@@ -30,19 +28,21 @@ export function Tile({
   noteTone = 'muted',
   ...props
 }: TileProps) {
-  const { isShort, isSplit } = useLayout();
-  const { fontScale } = useWindowDimensions();
-  const columns = (isShort || isSplit ? 4 : 2) / (fontScale > LARGE_TEXT ? 2 : 1);
+  const { isCompact, isShort, isSplit, isStacked, hasLargeText } = useLayout();
+  const abreast = (isShort || isSplit) && !hasLargeText ? 4 : 2;
+  const columns = isStacked ? 1 : abreast;
   return (
     // One tile too many cannot fit at this basis, and the rest grow to fill the row.
-    <Card style={[styles.tile, { flexBasis: `${100 / (columns + 1)}%` }]} {...props}>
+    <Card
+      style={[styles.tile, !isCompact && styles.roomy, { flexBasis: `${100 / (columns + 1)}%` }]}
+      {...props}>
       <HStack style={styles.heading}>
         <Icon name={icon} size="sm" tone="accent" />
         <AppText variant="strong" tone="soft" style={styles.title}>
           {title}
         </AppText>
       </HStack>
-      <AppText variant="figure" tone={valueTone}>
+      <AppText variant={isCompact ? 'figure' : 'title'} tone={valueTone}>
         {value}
       </AppText>
       {note ? (
@@ -61,6 +61,7 @@ export function TileGrid({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: { flexGrow: 1, gap: space.xxs, paddingVertical: space.gutter },
+  roomy: { paddingVertical: space.xl },
   heading: { marginBottom: space.sm },
   title: { flexShrink: 1 },
 });

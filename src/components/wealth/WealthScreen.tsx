@@ -19,7 +19,8 @@ function WealthList() {
 
   function sectionOf(kind: OwnerKind, label: string) {
     const rows = shown.filter(({ ownerId }) => owners.get(ownerId)?.kind === kind);
-    const subtotal = rows.length < shown.length ? formatIsk(sumWealth(rows).total) : undefined;
+    const subtotal =
+      rows.length < shown.length ? formatIsk(Math.round(sumWealth(rows).total)) : undefined;
     return { key: kind, label, rows, trailing: subtotal };
   }
 
@@ -27,8 +28,8 @@ function WealthList() {
     <GroupedList
       header={
         <>
-          {owners.size > 1 && <OwnerChipRow />}
           {richest && <WealthSummary {...sumWealth(shown)} />}
+          {owners.size > 1 && <OwnerChipRow />}
         </>
       }
       sections={[

@@ -4,7 +4,7 @@ export const assets = {
     names: 'Ship and container names',
     upkeep: 'Asset values',
   },
-  search: 'Search items, ships and containers',
+  search: 'Find an item',
   figures: {
     value: 'Estimated value',
     items: 'Items',

@@ -10,7 +10,7 @@ export const planets = {
   extractorsStopped: 'Extractors stopped',
   partOf: '%{part} of %{total}',
   nextStop: 'Next stops in',
-  search: 'Planet, resource or product',
+  search: 'Planet or product',
   states: {
     stopped: 'Needs a restart',
     extracting: 'Extracting',

@@ -1,7 +1,7 @@
 export const ships = {
   title: 'Ships',
   one: 'Ship',
-  search: 'Search ships',
+  search: 'Find a ship',
   ability: { label: 'Which ships', all: 'All', canFly: 'Can fly', cannotFly: 'Cannot fly' },
   flies: '%{name} can fly %{flyable} of %{total}',
   noCharacter: 'Add a character to see which of these they can fly.',

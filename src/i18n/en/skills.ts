@@ -1,7 +1,7 @@
 export const skills = {
   title: 'Skills',
   one: 'Skill',
-  search: 'Search skills',
+  search: 'Find a skill',
   ungrouped: 'Other',
   count: { one: '1 skill', other: '%{count} skills' },
   trainedOf: '%{trained} of %{total} trained',
