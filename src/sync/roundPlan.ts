@@ -19,14 +19,16 @@ export async function planRound(db: Db, sections: readonly Section[], scope: Rou
   );
   const statuses = keyBy(await listStatuses(db), (each) => `${each.ownerId} ${each.sectionId}`);
 
-  return sortBy(sections, [({ tier }) => TIERS.indexOf(tier)])
-    .filter((section) => scope.sectionIds?.includes(section.id) ?? true)
-    .flatMap((section) =>
-      [...owners, nobody]
-        .filter((owner) => section.ownerKinds.includes(owner.kind))
-        .map((owner) => {
-          const status = statuses[`${owner.id} ${section.id}`] ?? NEVER_SYNCED;
-          return { owner, section, status };
-        })
-    );
+  const wanted = sections.filter((section) => scope.sectionIds?.includes(section.id) ?? true);
+
+  // Owner by owner within a tier, so that rows fill whole and large replies mix with small ones.
+  const plan = [nobody, ...owners].flatMap((owner) =>
+    wanted
+      .filter((section) => section.ownerKinds.includes(owner.kind))
+      .map((section) => {
+        const status = statuses[`${owner.id} ${section.id}`] ?? NEVER_SYNCED;
+        return { owner, section, status };
+      })
+  );
+  return sortBy(plan, [({ section }) => TIERS.indexOf(section.tier)]);
 }
