@@ -5,6 +5,7 @@ import { Icon } from './Icon';
 import { RowContent, rowStyles, type RowContentProps } from './RowContent';
 import { RowFrame, type RowPosition } from './RowFrame';
 import { Tappable } from './Tappable';
+import { useLayout } from './useLayout';
 
 export interface ListRowProps extends RowContentProps {
   onPress?: () => void;
@@ -38,7 +39,8 @@ export function ListRow({
   ...content
 }: ListRowProps) {
   const paddingLeft = space.md + Math.min(indent, DEEPEST_INDENT) * space.lg;
-  const style = [rowStyles.row, styles.main, { paddingLeft }];
+  const hasControlsBelow = useLayout().isStacked && !!controls;
+  const style = [rowStyles.row, !hasControlsBelow && styles.main, { paddingLeft }];
   const inside = (
     <>
       <RowContent {...content} />
@@ -49,7 +51,7 @@ export function ListRow({
     </>
   );
   const row = (
-    <View testID={testID} style={[styles.row, isSelected && styles.selected]}>
+    <View testID={testID} style={[!hasControlsBelow && styles.row, isSelected && styles.selected]}>
       {onPress ? (
         <Tappable
           onPress={onPress}
@@ -75,5 +77,11 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   main: { flex: 1 },
   selected: { backgroundColor: palette.selection },
-  controls: { flexDirection: 'row', alignItems: 'center', padding: space.xs, paddingLeft: 0 },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    padding: space.xs,
+    paddingLeft: 0,
+  },
 });
