@@ -17,12 +17,17 @@ const flying = (hull, name = 'Old Faithful') => ({
 });
 
 test('modules that point at an absent ship show inside it, and the hull is owned', async () => {
-  const { app, pilot } = await launchOwning([...aboard, aStack(RIFTER, 2)], { ship: flying(rifter) });
+  const { app, pilot } = await launchOwning([...aboard, aStack(RIFTER, 2)], {
+    ship: flying(rifter),
+  });
 
   expect(await rowsByPlace(app, {}, (row) => row.ownName)).toEqual({
     [JITA_NAME]: ['Old Faithful', null],
   });
-  expect(await contentsOf(app, pilot, rifter)).toMatchObject([{ typeId: AUTOCANNON }, { typeId: TRITANIUM }]);
+  expect(await contentsOf(app, pilot, rifter)).toMatchObject([
+    { typeId: AUTOCANNON },
+    { typeId: TRITANIUM },
+  ]);
   expect(await readOwnedHulls(app.db, pilot.id)).toEqual([{ typeId: RIFTER, quantity: 3 }]);
   expect(await readHullPlaces(app.db, RIFTER)).toMatchObject([
     { ownerName: pilot.name, placeName: JITA_NAME, quantity: 3 },

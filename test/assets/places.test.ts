@@ -3,7 +3,17 @@ import { stowageLabel } from '@/features/assets/wording';
 import { TYPE } from '@/features/gameData/ids';
 import { HOUR } from '@/features/time';
 import { JITA } from '~/dev/standIn/world/builders';
-import { anAssembled, aStack, CONTAINER, JITA_NAME, PYERITE, RIFTER, RIFTER_BLUEPRINT, TRITANIUM, within } from './goods';
+import {
+  anAssembled,
+  aStack,
+  CONTAINER,
+  JITA_NAME,
+  PYERITE,
+  RIFTER,
+  RIFTER_BLUEPRINT,
+  TRITANIUM,
+  within,
+} from './goods';
 import { launchDirecting, launchOwning, listing, rowsByPlace, statusOf } from './setUp';
 
 const ASTRAHUS = 35832;
@@ -20,7 +30,10 @@ test('a copy is worth nothing, a singleton counts once, and new prices revalue i
   expect(await readAssetTotals(app.db)).toEqual([
     { ownerId: pilot.id, value: 401_050, itemCount: 5, isPriced: true },
   ]);
-  expect((await listing(app, { search: 'blueprint' })).totals).toMatchObject({ itemCount: 1, value: 0 });
+  expect((await listing(app, { search: 'blueprint' })).totals).toMatchObject({
+    itemCount: 1,
+    value: 0,
+  });
 
   app.world.prices[0].average_price = 7;
   await app.syncAfter(2 * HOUR);
@@ -33,7 +46,10 @@ test('a copy is worth nothing, a singleton counts once, and new prices revalue i
 });
 
 test('asset safety is a place of its own, whose name is never asked for', async () => {
-  const wrap = anAssembled(TYPE.assetSafetyWrap, { location_id: 2004, location_flag: 'AssetSafety' });
+  const wrap = anAssembled(TYPE.assetSafetyWrap, {
+    location_id: 2004,
+    location_flag: 'AssetSafety',
+  });
   const { app } = await launchOwning([wrap, aStack(TRITANIUM, 1, within(wrap, 'Hangar'))]);
 
   expect(await rowsByPlace(app)).toEqual({ 'Asset Safety': ['Tritanium'] });

@@ -5,7 +5,17 @@ import { matchesSearch } from '@/features/search';
 import { JITA_4_4 } from '~/dev/standIn/world/builders';
 import { generateWorld } from '~/dev/standIn/world/generate';
 import { launch, NOW } from '../support/launch';
-import { AMARR_ACADEMY, anAssembled, aStack, CONTAINER, JITA_NAME, PYERITE, RIFTER, TRITANIUM, within } from './goods';
+import {
+  AMARR_ACADEMY,
+  anAssembled,
+  aStack,
+  CONTAINER,
+  JITA_NAME,
+  PYERITE,
+  RIFTER,
+  TRITANIUM,
+  within,
+} from './goods';
 import { contentsOf, launchOwning, listing, rowsByPlace } from './setUp';
 
 test('own names match in any letter case, and signs are plain text', async () => {
@@ -13,7 +23,8 @@ test('own names match in any letter case, and signs are plain text', async () =>
   const ships = names.map(() => anAssembled(RIFTER));
   const assetNames = Object.fromEntries(ships.map(({ item_id }, at) => [item_id, names[at]]));
   const { app } = await launchOwning(ships, { assetNames });
-  const found = async (search) => (await rowsByPlace(app, { search }, (row) => row.ownName))[JITA_NAME];
+  const found = async (search) =>
+    (await rowsByPlace(app, { search }, (row) => row.ownName))[JITA_NAME];
 
   expect(await found('ёж БЫСТРЫЙ')).toEqual(['Быстрый Ёж']);
   expect(await found('%')).toEqual(['100% ore']);
@@ -34,7 +45,9 @@ test('a ship is listed with the value of all that it holds, however deep', async
     { typeName: 'Rifter', value: 400_000, insideValue: 500_000, insideCount: 2 },
     { typeName: 'Pyerite', value: 500_000, insideValue: 0 },
   ]);
-  expect(await contentsOf(app, pilot, ship)).toMatchObject([{ itemId: box.item_id, insideValue: 500_000 }]);
+  expect(await contentsOf(app, pilot, ship)).toMatchObject([
+    { itemId: box.item_id, insideValue: 500_000 },
+  ]);
 });
 
 test('a search finds and totals what filtering every row would', async () => {
@@ -55,7 +68,9 @@ test('a search finds and totals what filtering every row would', async () => {
   const agrees = fc.asyncProperty(partOfAName, someOwners, async (search, ownerIds) => {
     const hits = all
       .filter(({ ownerId }) => ownerIds?.includes(ownerId) ?? true)
-      .filter((row) => [row.typeName, row.ownName ?? ''].some((name) => matchesSearch(name, search)));
+      .filter((row) =>
+        [row.typeName, row.ownName ?? ''].some((name) => matchesSearch(name, search))
+      );
     const found = await rowsByPlace(app, { search, ownerIds }, (row) => row.itemId);
 
     expect(Object.values(found).flat().sort()).toEqual(hits.map((row) => row.itemId).sort());
@@ -69,9 +84,14 @@ test('a search finds and totals what filtering every row would', async () => {
 });
 
 test('a very broad search gives its whole total at once, and its places as they are needed', async () => {
-  const stacksAt = (place, count) => range(count).map((at) => aStack(TRITANIUM, at + 1, { location_id: place }));
+  const stacksAt = (place, count) =>
+    range(count).map((at) => aStack(TRITANIUM, at + 1, { location_id: place }));
   const noHits = aStack(PYERITE, 2e9, { location_id: 60011866 });
-  const { app } = await launchOwning([...stacksAt(JITA_4_4, 20_000), ...stacksAt(AMARR_ACADEMY, 3), noHits]);
+  const { app } = await launchOwning([
+    ...stacksAt(JITA_4_4, 20_000),
+    ...stacksAt(AMARR_ACADEMY, 3),
+    noHits,
+  ]);
   const search = (extent) => listing(app, { search: 'n' }, extent);
 
   const first = await search({ lines: 26 });

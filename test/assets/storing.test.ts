@@ -47,7 +47,8 @@ test('a malformed row is skipped and counted; a malformed reply keeps what is st
 test('a hangar of 100 pages finishes across restarts, fetching each page once', async () => {
   const path = /corporations\/\d+\/assets$/;
   const { app, director } = await launchDirecting({ assets: stacks(1000) }, { pageSize: 10 });
-  const cutOffAt = (page) => app.standIn.faults.add({ match: { path, page }, effect: { status: 500 } });
+  const cutOffAt = (page) =>
+    app.standIn.faults.add({ match: { path, page }, effect: { status: 500 } });
 
   cutOffAt(30);
   await app.linkDirector(director);
@@ -82,7 +83,14 @@ test('a write that stops half way shows nothing of itself, and is cleared away',
 
 test('nothing of a removed owner’s goods remains', async () => {
   const { app, pilot } = await launchOwning([anAssembled(RIFTER)]);
-  const tables = ['inventories', 'hangars', 'assets', 'assetNames', 'assetNameChecks', 'assetStock'];
+  const tables = [
+    'inventories',
+    'hangars',
+    'assets',
+    'assetNames',
+    'assetNameChecks',
+    'assetStock',
+  ];
   const counts = () => Promise.all(tables.map(async (table) => (await app.rows(table)).length));
   expect(await counts()).toEqual([1, 1, 1, 1, 1, 1]);
 

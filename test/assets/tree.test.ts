@@ -56,9 +56,13 @@ test('an item is followed by exactly what it holds, and names its nearest holder
     for (const stowed of stowedFrom(list).filter(({ rootId }) => rootId !== NOWHERE)) {
       const { hangar, position, insideCount, holderPosition } = stowed;
       const item = list[stowed.itemId - 1];
-      const held = list.filter((other) => isGoods(other) && climb(list, other).above.includes(item));
+      const held = list.filter(
+        (other) => isGoods(other) && climb(list, other).above.includes(item)
+      );
       expect(idsOf(hangar.slice(position, position + insideCount))).toEqual(idsOf(held));
-      expect(hangar[holderPosition - 1]?.itemId).toBe(climb(list, item).above.find(isGoods)?.itemId);
+      expect(hangar[holderPosition - 1]?.itemId).toBe(
+        climb(list, item).above.find(isGoods)?.itemId
+      );
     }
   });
 });

@@ -9,7 +9,16 @@ import { useContents, useHolder } from '@/hooks/assets';
 import { t } from '@/i18n';
 import { PlaceName, Portrait, TypeIcon } from '../game';
 import { ReadState, Screen } from '../shell';
-import { AppText, Card, EmptyState, Figure, GroupedList, IconButton, ListRow, useLayout } from '../ui';
+import {
+  AppText,
+  Card,
+  EmptyState,
+  Figure,
+  GroupedList,
+  IconButton,
+  ListRow,
+  useLayout,
+} from '../ui';
 import { ItemRow } from './ItemRow';
 import { ASSET_SECTION_IDS } from './sectionIds';
 import { ASSETS_PATH, useOpenHolder } from './useOpenHolder';

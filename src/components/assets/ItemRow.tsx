@@ -24,7 +24,9 @@ export function ItemRow({ item, seenAs, ownerIn, isSelected, onPress }: ItemRowP
 
   return (
     <ListRow
-      leading={<TypeIcon typeId={item.typeId} categoryId={item.categoryId} isCopy={!!item.isCopy} />}
+      leading={
+        <TypeIcon typeId={item.typeId} categoryId={item.categoryId} isCopy={!!item.isCopy} />
+      }
       title={
         <>
           {item.ownName || type}

@@ -35,7 +35,10 @@ const routes: Record<OwnerKind, Route> = {
 
 const row = z
   .object({ item_id: id, name: givenName })
-  .transform(({ item_id, name }) => ({ itemId: item_id, name: UNNAMED.includes(name) ? null : name }));
+  .transform(({ item_id, name }) => ({
+    itemId: item_id,
+    name: UNNAMED.includes(name) ? null : name,
+  }));
 
 async function askNames(job: Job, items: { itemId: number; typeId: number }[]) {
   const lookup: Lookup<z.output<typeof row>> = {
@@ -51,7 +54,11 @@ async function askNames(job: Job, items: { itemId: number; typeId: number }[]) {
       return saveOwnNames(tx, job.owner.id, names);
     },
   };
-  await askInHalves(job, lookup, items.map(({ itemId }) => itemId));
+  await askInHalves(
+    job,
+    lookup,
+    items.map(({ itemId }) => itemId)
+  );
 }
 
 /** What players call their ships and containers. Apart, so that it can never fail the assets. */
