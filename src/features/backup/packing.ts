@@ -1,6 +1,6 @@
-import { attempt, delay, noop } from 'es-toolkit';
-import { DecodeUTF8, Gunzip, Gzip, strToU8, ZipPassThrough } from 'fflate';
-import { isGzip } from '../gzip';
+import { attempt, delay } from 'es-toolkit';
+import { DecodeUTF8, Gzip, strToU8 } from 'fflate';
+import { createUnpacker, isGzip } from '../gzip';
 
 const MEGABYTE = 1_000_000;
 export const LARGEST_BACKUP_MEGABYTES = 100;
@@ -8,7 +8,6 @@ export const LARGEST_BACKUP = LARGEST_BACKUP_MEGABYTES * MEGABYTE;
 const LARGEST_UNPACKED = 1000 * MEGABYTE;
 const LONGEST_LINE = 30 * MEGABYTE;
 const BYTES_PER_TURN = 16_384;
-const TRAILER_BYTES = 8;
 
 export type BackupFault = 'notBackup' | 'damaged' | 'newer' | 'tooLarge';
 
@@ -40,12 +39,6 @@ export function createPacker(write: (bytes: Uint8Array) => void) {
   };
 }
 
-function matchesTrailer(bytes: Uint8Array, { crc, size }: ZipPassThrough) {
-  if (bytes.length < TRAILER_BYTES) return false;
-  const trailer = new DataView(bytes.buffer, bytes.byteOffset + bytes.length - TRAILER_BYTES);
-  return trailer.getUint32(0, true) === crc >>> 0 && trailer.getUint32(4, true) === size;
-}
-
 /** Hands over the lines one by one. Damage may only show after the last of them. */
 export async function unpackLines(bytes: Uint8Array, take: (line: string) => Promise<void>) {
   if (!isGzip(bytes)) throw new BackupRefused('notBackup');
@@ -57,26 +50,18 @@ export async function unpackLines(bytes: Uint8Array, take: (line: string) => Pro
     lines.push(unfinished + rest, ...begun);
     unfinished = lines.pop() ?? '';
   });
-  // fflate unpacks gzip without looking at its checksum. Its zip entry sums the same CRC-32.
-  const checksum = Object.assign(new ZipPassThrough(''), { ondata: noop });
-  const gunzip = new Gunzip((unpacked) => {
-    checksum.push(unpacked);
-    decoder.push(unpacked);
-  });
+  const { unpack, unpackedSize } = createUnpacker(bytes, (piece) => decoder.push(piece));
 
   for (let from = 0; from < bytes.length; from += BYTES_PER_TURN) {
-    const to = from + BYTES_PER_TURN;
-    const [error] = attempt(() => gunzip.push(bytes.subarray(from, to), to >= bytes.length));
-    const yieldsNothing = from > checksum.size + MEGABYTE;
+    const [error] = attempt(() => unpack(from, from + BYTES_PER_TURN));
+    const yieldsNothing = from > unpackedSize() + MEGABYTE;
     if (error || yieldsNothing || unfinished.length > LONGEST_LINE)
       throw new BackupRefused('damaged');
-    if (checksum.size > LARGEST_UNPACKED) throw new BackupRefused('tooLarge');
+    if (unpackedSize() > LARGEST_UNPACKED) throw new BackupRefused('tooLarge');
     for (const line of lines.splice(0)) await take(line);
     // Lets the screen draw.
     await delay(0);
   }
 
-  checksum.push(new Uint8Array(), true);
-  if (!matchesTrailer(bytes, checksum)) throw new BackupRefused('damaged');
   if (unfinished) await take(unfinished);
 }

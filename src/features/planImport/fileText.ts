@@ -1,5 +1,4 @@
-import { Gunzip } from 'fflate';
-import { isGzip } from '../gzip';
+import { createUnpacker, isGzip } from '../gzip';
 import { MOST_BYTES, type Refused } from './reading';
 
 // Gzip swells a thousandfold at most, so a bomb shows itself within one piece of this size.
@@ -10,14 +9,14 @@ const MOST_OVERHEAD = 32 * PIECE;
 function unpack(packed: Uint8Array): Uint8Array | Refused {
   const unpacked = new Uint8Array(MOST_BYTES);
   let size = 0;
-  const gunzip = new Gunzip((piece) => {
+  const unpacker = createUnpacker(packed, (piece) => {
     if (size + piece.length <= MOST_BYTES) unpacked.set(piece, size);
     size += piece.length;
   });
   try {
     for (let start = 0; start < packed.length && size <= MOST_BYTES; start += PIECE) {
       if (start > size + MOST_OVERHEAD) return { refusal: 'damaged' };
-      gunzip.push(packed.subarray(start, start + PIECE), start + PIECE >= packed.length);
+      unpacker.unpack(start, start + PIECE);
     }
   } catch {
     return { refusal: 'damaged' };

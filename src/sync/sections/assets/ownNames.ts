@@ -33,12 +33,10 @@ const routes: Record<OwnerKind, Route> = {
   },
 };
 
-const row = z
-  .object({ item_id: id, name: givenName })
-  .transform(({ item_id, name }) => ({
-    itemId: item_id,
-    name: UNNAMED.includes(name) ? null : name,
-  }));
+const row = z.object({ item_id: id, name: givenName }).transform(({ item_id, name }) => ({
+  itemId: item_id,
+  name: UNNAMED.includes(name) ? null : name,
+}));
 
 async function askNames(job: Job, items: { itemId: number; typeId: number }[]) {
   const lookup: Lookup<z.output<typeof row>> = {
