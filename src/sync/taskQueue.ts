@@ -4,9 +4,8 @@ import type { SyncProgressStore } from '@/stores/syncProgress';
 import type { JobControl, SyncOwner } from './job';
 import { TIERS, type Section } from './section';
 
-// A few more than the requests in flight keep the network busy while replies are stored. Many
-// more would only wait for the database, each holding its reply in memory.
-const TASKS_AT_ONCE = MOST_IN_FLIGHT + 5;
+// More than the requests in flight, so that the network stays busy while replies are stored.
+const TASKS_AT_ONCE = MOST_IN_FLIGHT * 2;
 
 export interface Task extends JobControl {
   owner: SyncOwner;
