@@ -1,6 +1,6 @@
 import { groupBy, sortBy } from 'es-toolkit';
 import { listJobs, listSlotUse, tallyJobs, type JobFilter } from '@/db/industry';
-import { readQueues, readReportedSkills } from '@/db/training';
+import { readReportedSkills } from '@/db/training';
 import { jobTotalsOf } from '@/features/industry/jobs';
 import {
   JOB_SKILL_IDS,
@@ -29,15 +29,14 @@ export function useJobSlots(ownerIds: OwnerIds, now: number): Read<CharacterSlot
   const roster = useRoster();
   const use = useRead(listSlotUse);
   const skills = useRead(readReportedSkills, null, JOB_SKILL_IDS);
-  const queues = useRead(readQueues);
-  const reads = [use, skills, queues];
-  if (!use.data || !skills.data || !queues.data) return derivedRead<never>(undefined, ...reads);
+  const reads = [use, skills];
+  if (!use.data || !skills.data) return derivedRead<never>(undefined, ...reads);
 
   const useBy = groupBy(use.data, ({ installerId }) => installerId);
   const characters = roster
     .filter(({ id }) => ownerIds?.includes(id) ?? true)
-    .map(({ id, name }) => {
-      const held = withFinishedLevels(skills.data?.[id] ?? [], queues.data?.[id] ?? [], now);
+    .map(({ id, name, queue }) => {
+      const held = withFinishedLevels(skills.data?.[id] ?? [], queue, now);
       return { characterId: id, name, slots: jobSlotsOf(held, useBy[id] ?? []) };
     });
   return derivedRead(sortBy(characters, [(each) => -sumSlots([each]).total]), ...reads);

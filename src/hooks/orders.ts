@@ -5,7 +5,7 @@ import {
   tallyOpenOrders,
   type OrderFilter,
 } from '@/db/orders';
-import { readQueues, readReportedSkills } from '@/db/training';
+import { readReportedSkills } from '@/db/training';
 import { gameDayStart } from '@/features/gameDayStart';
 import { ORDER_SKILL_IDS, orderSlotsOf, type OrderSlots } from '@/features/orders/slots';
 import { orderTotalsOf } from '@/features/orders/state';
@@ -38,15 +38,14 @@ export function useOrderSlots(ownerIds: OwnerIds, asOf: number): OrderSlots[] | 
   const roster = useRoster();
   const { data: used } = useRead(countUsedSlots, asOf);
   const { data: skills } = useRead(readReportedSkills, null, ORDER_SKILL_IDS);
-  const { data: queues } = useRead(readQueues);
-  if (!used || !skills || !queues) return undefined;
+  if (!used || !skills) return undefined;
   return roster
     .filter(({ id }) => ownerIds?.includes(id) ?? true)
-    .map(({ id, name }) => ({
+    .map(({ id, name, queue }) => ({
       characterId: id,
       name,
       used: used[id] ?? 0,
-      total: orderSlotsOf(withFinishedLevels(skills[id] ?? [], queues[id] ?? [], now)),
+      total: orderSlotsOf(withFinishedLevels(skills[id] ?? [], queue, now)),
     }))
     .sort((a, b) => b.used - a.used || b.total - a.total);
 }

@@ -12,7 +12,8 @@ export const killmails = [
     victimCharacterId integer,
     victimPartyId integer
   )`,
-  `create index killmailsByState on killmails (state, time)`,
+  // Holds all that the totals need, so they never read the table.
+  `create index killmailsByState on killmails (state, time, id, killboardValue, victimCharacterId)`,
   `create table killmailDetails (
     killmailId integer primary key references killmails on delete cascade,
     victim text not null,
