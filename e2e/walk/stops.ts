@@ -9,6 +9,8 @@ export interface Stop {
   name: string;
   path: string;
   taps: Tap[];
+  /** What it taps is at the end of a long list. */
+  isAtEnd?: boolean;
   excusedRules?: string[];
 }
 
@@ -77,7 +79,7 @@ const DETAILS = [
   stop('job slots', '/stats/industry', view('Slots')),
   stop('contract', '/stats/contracts', part('contract-row')),
   stop('asset place', '/stats/assets', part('asset-place')),
-  stop('holder', '/stats/assets', part('asset-place'), holder),
+  stop('holder', `/stats/assets?owner=${CAST.veteran.id}`, part('asset-place'), holder),
   stop('killmail', '/killmails', part('killmail-row')),
   stop('all attackers', '/killmails', part('killmail-row'), button('Show all')),
   stop('plan', '/plans', plan),
@@ -99,7 +101,7 @@ const OVERLAYS = [
   stop('plan menu', '/plans', plan, button('Plan options')),
   stop('plan name', '/plans', button('New plan')),
   stop('director sheet', '/corporations', button('Register director')),
-  stop('account', '/accounts', part('account-row')),
+  { ...stop('account', '/accounts', part('account-row')), isAtEnd: true },
   stop('removing a character', CHARACTER, button(/^Remove/)),
   stop('removing all data', '/settings', button('Remove all data')),
   stop('roster sort', '/', button('Sort the roster')),

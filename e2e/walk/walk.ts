@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test, type Locator, type Page } from '@playwright/test';
 import { kebabCase } from 'es-toolkit';
 import { SECOND } from '@/features/time';
 import { syncSettled } from '~/dev/node/appPage';
@@ -43,12 +43,21 @@ async function backToRoster(page: Page) {
 
 async function goTo(page: Page, path: string) {
   await page.evaluate((to) => window.muster.navigate(to), path);
-  await page.waitForURL(({ pathname }) => pathname.startsWith(path));
+  await page.waitForURL(({ pathname, search }) => (pathname + search).startsWith(path));
 }
 
 export async function open(page: Page, path: string) {
   await backToRoster(page);
   await goTo(page, path);
+}
+
+async function scrollDownTo(target: Locator) {
+  const { mouse } = target.page();
+  await mouse.move(VIEWPORTS.phone.width / 2, VIEWPORTS.phone.height / 2);
+  await expect(async () => {
+    await mouse.wheel(0, 100_000);
+    await expect(target).toBeVisible({ timeout: SECOND });
+  }).toPass({ timeout: 30 * SECOND });
 }
 
 async function seriousAxeFindings(page: Page, excusedRules: string[] = []) {
@@ -70,13 +79,17 @@ export async function walk(
   { usesAxe = IS_FULL_WALK } = {}
 ) {
   const views = IS_FULL_WALK ? EVERY_VIEW : [usual];
-  for (const { name, path, taps, excusedRules } of stops.filter((stop) =>
+  for (const { name, path, taps, isAtEnd, excusedRules } of stops.filter((stop) =>
     CHOSEN_STOPS.test(stop.name)
   )) {
     await backToRoster(page);
     await resize(page, taps.length > 0 ? ['phone', 1] : views[0]!);
     await goTo(page, path);
-    for (const tap of taps) await tap(page).filter({ visible: true }).first().click();
+    for (const tap of taps) {
+      const target = tap(page).filter({ visible: true }).first();
+      if (isAtEnd) await scrollDownTo(target);
+      await target.click();
+    }
     await syncSettled(page);
 
     const flaws: string[] = [];

@@ -20,7 +20,7 @@ export function typicalWorld(amounts?: Partial<WorldOptions>) {
 
 /** A full roster with few rows each, the longest names, and trillions of ISK. */
 export function extremeWorld(pilots: number) {
-  const amounts = { assets: 1500, journalRows: 600, killmails: 60, colonies: 20, jobs: 30 };
+  const amounts = { assets: 125 * pilots, journalRows: 600, killmails: 60, colonies: 20, jobs: 30 };
   const world = typicalWorld({ pilots, ...amounts });
   for (const pilot of world.pilots) {
     pilot.name = stretched(pilot.name, 37);
