@@ -20,6 +20,8 @@ export default defineConfig({
     timezoneId: 'UTC',
     colorScheme: 'dark',
     hasTouch: true,
+    // On a busy machine, a sheet that is still rising looks at rest and slips from under a click.
+    contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
   },
   projects: [

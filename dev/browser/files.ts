@@ -2,12 +2,14 @@ import type { Files } from '@/platform/ports';
 
 export const files: Files = {
   async pick() {
-    const input = Object.assign(document.createElement('input'), { type: 'file' });
+    const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
+    document.body.append(input);
     await new Promise((closed) => {
       input.addEventListener('change', closed);
       input.addEventListener('cancel', closed);
       input.click();
     });
+    input.remove();
     const file = input.files?.[0];
     if (!file) return null;
     return {

@@ -1,4 +1,5 @@
 import type { BrowserContext, Page } from '@playwright/test';
+import { MINUTE } from '@/features/time';
 
 /** Every page of this context will talk to that stand-in. */
 export async function pointAtStandIn(context: BrowserContext, url: string) {
@@ -9,7 +10,7 @@ export async function pointAtStandIn(context: BrowserContext, url: string) {
 export async function loadApp(page: Page, url: string) {
   // A dev server may have to build the app first.
   await page.goto(url, { timeout: 0 });
-  await page.waitForFunction(() => window.muster?.hasStarted());
+  await page.waitForFunction(() => window.muster?.hasStarted(), null, { timeout: 2 * MINUTE });
 }
 
 export async function syncSettled(page: Page) {

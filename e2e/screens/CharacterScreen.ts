@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { menuOn } from './overlays';
 
 export function characterScreen(page: Page) {
   const screen = page.getByTestId('character-screen').filter({ visible: true });
@@ -20,7 +21,7 @@ export function characterScreen(page: Page) {
 
     async switchTo(name: string) {
       await screen.getByTestId('character-switcher').click();
-      await page.getByRole('dialog').getByText(name).click();
+      await menuOn(page).getByText(name).click();
     },
   };
 }

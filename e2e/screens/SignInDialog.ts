@@ -1,7 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
+import { dialogOn } from './overlays';
 
 export function signInDialog(page: Page) {
-  const dialog = page.getByRole('dialog');
+  const dialog = dialogOn(page);
   return {
     dialog,
     button: (name: string) => dialog.getByRole('button', { name, exact: true }),

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { sheetsOn } from './overlays';
 
 export function planetsScreen(page: Page) {
   const screen = page.getByTestId('planets-screen');
@@ -8,6 +9,6 @@ export function planetsScreen(page: Page) {
     search: screen.getByRole('searchbox'),
     colonies,
     colony: (planet: string) => colonies.filter({ hasText: planet }),
-    detail: page.getByRole('dialog'),
+    detail: sheetsOn(page),
   };
 }

@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { dragRow } from '../support/dragRow';
+import { dialogOn, sheetsOn } from './overlays';
 
 /** Lists place their rows by transform, so the page's order is not the order on screen. */
 const titlesFromTop = (rows: Locator) =>
@@ -43,7 +44,7 @@ export function planScreen(page: Page) {
     toTrain: () => titlesFromTop(screen.getByTestId(/^(plan|movable)-step$/)),
     trained: () => titlesFromTop(screen.getByTestId('trained-step')),
     press: (name: string) => press(screen, name),
-    confirm: (name: string) => press(page.getByRole('dialog'), name),
+    confirm: (name: string) => press(dialogOn(page), name),
     timeFor: (name: string) => pick('plan-character', name),
     setClone: (name: 'Alpha' | 'Omega') => pick('clone-picker', name),
 
@@ -53,7 +54,7 @@ export function planScreen(page: Page) {
     },
 
     async add(skill: string, level: number) {
-      const sheets = page.getByRole('dialog');
+      const sheets = sheetsOn(page);
       await press(screen, 'Add skill');
       await sheets.getByRole('searchbox').fill(skill);
       await sheets.getByRole('radio', { name: skill, exact: true }).click();

@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
+import { dialogOn } from './overlays';
 
 type PickedFile = string | { name: string; mimeType: string; buffer: Buffer };
 
 export function settingsScreen(page: Page) {
   const screen = page.getByTestId('settings-screen');
-  const dialog = page.getByRole('dialog');
+  const dialog = dialogOn(page);
   const press = (name: string) => screen.getByRole('button', { name }).click();
   const answer = (name: string) => dialog.getByRole('button', { name, exact: true }).click();
 

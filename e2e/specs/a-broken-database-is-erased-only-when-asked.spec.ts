@@ -31,7 +31,7 @@ for (const [title, statement] of Object.entries(BREAKDOWNS)) {
 
     await recovery.press('Erase and start afresh');
     await recovery.press('Erase');
-    await expect(rosterScreen(page).addFirst).toBeVisible();
+    await rosterScreen(page).addFirst.waitFor({ timeout: 0 });
     await expect.poll(token).toBeNull();
   });
 }

@@ -1,12 +1,13 @@
 import { aPilot } from '~/dev/standIn/world/builders';
 import { characterScreen } from '../screens/CharacterScreen';
+import { dialogOn } from '../screens/overlays';
 import { rosterScreen } from '../screens/RosterScreen';
 import { expect, test } from '../support/fixtures';
 
 test('a player removes characters, by swipe and by button @tablet', async ({ muster, page }) => {
   const [ada, bex] = [aPilot({ name: 'Ada Voss' }), aPilot({ name: 'Bex Orlo' })];
   const roster = rosterScreen(page);
-  const answer = (name: string) => page.getByRole('dialog').getByRole('button', { name }).click();
+  const answer = (name: string) => dialogOn(page).getByRole('button', { name }).click();
   await muster.launch({ pilots: [ada, bex] });
 
   await roster.swipe('Ada Voss');

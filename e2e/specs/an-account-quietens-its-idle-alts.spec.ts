@@ -5,13 +5,13 @@ import { GUNNERY, queueOf } from '~/dev/standIn/world/trainingBuilders';
 import { accountsScreen } from '../screens/accounts';
 import { agendaScreen } from '../screens/agenda';
 import { industryScreen } from '../screens/industry';
+import { sheetsOn } from '../screens/overlays';
 import { rosterScreen } from '../screens/RosterScreen';
 import { expect, NOW, test } from '../support/fixtures';
 
 test('an account quietens its idle alts', async ({ muster, page }) => {
   const [agenda, accounts, roster] = [agendaScreen(page), accountsScreen(page), rosterScreen(page)];
-  const closeSheet = () =>
-    page.getByRole('dialog').getByRole('button', { name: 'Close' }).last().click();
+  const closeSheet = () => sheetsOn(page).getByRole('button', { name: 'Close' }).last().click();
   const pilots = [
     aPilot({ name: 'Ada Voss', skillqueue: queueOf([GUNNERY, 5, NOW, NOW + DAY]) }),
     ...['Bex Orlo', 'Cy Marr', 'Dov Senn'].map((name) => aPilot({ name })),

@@ -26,8 +26,11 @@ test('an edited plan survives a restart @tablet', async ({ page, muster }) => {
   await test.step('add', async () => {
     await plan.add('Amarr Frigate', 1);
     await plan.add('Mechanics', 1);
-    await plan.add('Mechanics', 1);
-    await expect(page.getByText('Mechanics I is already in First steps.')).toBeVisible();
+    await expect.poll(plan.toTrain).toEqual([COMMAND, FRIGATE, MECHANICS]);
+    await Promise.all([
+      page.getByText('Mechanics I is already in First steps.').waitFor(),
+      plan.add('Mechanics', 1),
+    ]);
     await expect.poll(plan.toTrain).toEqual([COMMAND, FRIGATE, MECHANICS]);
     await expect(plan.time).toHaveText('33m 20s');
   });

@@ -37,7 +37,6 @@ async function moveIn(page: Page, muster: Muster, world: World, planName: string
 
 test.describe('every screen fits and can be used', () => {
   test.describe.configure({ timeout: (IS_FULL_WALK ? 30 : 10) * MINUTE });
-  test.use({ contextOptions: { reducedMotion: 'reduce' } });
   test.beforeEach(({ page }) => installTextSize(page));
 
   test('when empty', async ({ page, muster }) => {

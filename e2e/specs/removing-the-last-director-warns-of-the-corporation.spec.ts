@@ -1,10 +1,11 @@
 import { varnHoldings } from '~/test/wealth/holdings';
 import { characterScreen } from '../screens/CharacterScreen';
+import { dialogOn } from '../screens/overlays';
 import { expect, test } from '../support/fixtures';
 
 test('removing the last director warns of the corporation', async ({ page, muster }) => {
   const { world, ilsa, doran } = varnHoldings();
-  const dialog = page.getByRole('dialog');
+  const dialog = dialogOn(page);
   await muster.launch({ world, signedIn: false });
   await muster.signIn([ilsa, doran], { asDirectors: true });
   await muster.settled();

@@ -17,5 +17,9 @@ export async function dragRow(row: Locator, down: number) {
 
   const { x, y, width, height } = (await handle.boundingBox())!;
   await mouse.move(x + width / 2, y + height / 2 + down, { steps: 30 });
+  // The list reorders a frame behind the pointer.
+  await row.evaluate(
+    () => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done)))
+  );
   await mouse.up();
 }

@@ -29,7 +29,13 @@ export async function openMuster(page: Page, appUrl: string) {
   let mendNetwork: (() => void) | undefined;
 
   const muster = {
-    ...clock,
+    now: clock.now,
+
+    /** Lets the sync end first, since a jump would time out any request under way. */
+    async advance(span: number) {
+      await syncSettled(page);
+      await clock.advance(span);
+    },
 
     get standIn() {
       if (!standIn) throw new Error('There is no stand-in until `muster.launch` is called.');
@@ -49,7 +55,9 @@ export async function openMuster(page: Page, appUrl: string) {
       await muster.goto('/');
       await muster.signIn(signedIn === true ? world.pilots : signedIn || []);
       await muster.settled();
-      if (path !== '/') await muster.goto(path);
+      if (path === '/') return;
+      await muster.goto(path);
+      await muster.settled();
     },
 
     /** Without the popup, and without waiting for the sync that follows. */

@@ -11,7 +11,6 @@ export interface Stop {
   taps: Tap[];
   /** What it taps is at the end of a long list. */
   isAtEnd?: boolean;
-  excusedRules?: string[];
 }
 
 const stop = (name: string, path: string, ...taps: Tap[]): Stop => ({ name, path, taps });
@@ -83,16 +82,14 @@ const DETAILS = [
   stop('killmail', '/killmails', part('killmail-row')),
   stop('all attackers', '/killmails', part('killmail-row'), button('Show all')),
   stop('plan', '/plans', plan),
+  stop('plan order', '/plans', plan, button('Reorder')),
   stop('plan readiness', '/plans', plan, tab(/ready/i)),
   stop('plan advice', '/plans', plan, tab(/faster/i)),
 ];
 
 const OVERLAYS = [
-  {
-    ...stop('character switcher', '/agenda', part('header-switcher')),
-    // The dropdown library passes no label to its Modal.
-    excusedRules: ['aria-dialog-name'],
-  },
+  stop('character switcher', '/agenda', part('header-switcher')),
+  stop('refresh interval', '/settings', button('Refresh interval')),
   stop('owner sheet', '/stats/orders', part('owner-chip')),
   stop('kind sheet', '/stats/wallet', part('kind-chip')),
   stop('colony sheet', '/stats/planets', part('colony-row')),

@@ -59,6 +59,15 @@ export async function settleAtTextSize(fontScale: number) {
     }
   }
 
+  // The journeys' clock fakes animation frames, but an observer answers only in a real one.
+  async function realFrame() {
+    const { promise, resolve } = Promise.withResolvers();
+    const observer = new ResizeObserver(resolve);
+    observer.observe(document.documentElement);
+    await promise;
+    observer.disconnect();
+  }
+
   if (document.adoptedStyleSheets.length === 0) {
     const rule = 'font-size: var(--size) !important; line-height: var(--leading) !important';
     document.adoptedStyleSheets = [await new CSSStyleSheet().replace(`[data-enlarged] {${rule}}`)];
@@ -69,6 +78,7 @@ export async function settleAtTextSize(fontScale: number) {
     if (round > 200) throw new Error('The screen never stopped moving.');
     // The database answers in turn, so the screen's own reads are in once this one is.
     await (await window.muster.core()).db.selectFrom('owners').select('id').limit(1).execute();
+    await realFrame();
     await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 25)));
     const texts = [...document.querySelectorAll<HTMLElement>(`${TEXTS}, [dir="auto"] span`)].filter(
       (text) => text.checkVisibility()

@@ -60,11 +60,10 @@ async function scrollDownTo(target: Locator) {
   }).toPass({ timeout: 30 * SECOND });
 }
 
-async function seriousAxeFindings(page: Page, excusedRules: string[] = []) {
+async function seriousAxeFindings(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
-    .disableRules(excusedRules)
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -79,9 +78,8 @@ export async function walk(
   { usesAxe = IS_FULL_WALK } = {}
 ) {
   const views = IS_FULL_WALK ? EVERY_VIEW : [usual];
-  for (const { name, path, taps, isAtEnd, excusedRules } of stops.filter((stop) =>
-    CHOSEN_STOPS.test(stop.name)
-  )) {
+  const chosen = stops.filter(({ name }) => CHOSEN_STOPS.test(name));
+  for (const { name, path, taps, isAtEnd } of chosen) {
     await backToRoster(page);
     await resize(page, taps.length > 0 ? ['phone', 1] : views[0]!);
     await goTo(page, path);
@@ -98,8 +96,7 @@ export async function walk(
       await expect(page.getByLabel('Loading').filter({ visible: true })).toHaveCount(0);
       await page.evaluate(settleAtTextSize, view[1]);
       const found = await page.evaluate(findFlaws);
-      if (usesAxe && view === views[0])
-        found.push(...(await seriousAxeFindings(page, excusedRules)));
+      if (usesAxe && view === views[0]) found.push(...(await seriousAxeFindings(page)));
       flaws.push(...found.map((flaw) => `${view.join(' ×')}, ${flaw}`));
       if (PICTURES) {
         const folder = `${PICTURES}/${kebabCase(test.info().title)}`;

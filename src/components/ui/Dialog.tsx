@@ -43,7 +43,7 @@ export function Dialog({
             styles.stage,
             { paddingTop: top + space.lg, paddingBottom: bottom + space.lg },
           ]}>
-          <View style={styles.window}>
+          <View style={styles.window} testID="dialog">
             <AppText
               role="heading"
               aria-level={2}

@@ -1,5 +1,5 @@
 import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, StatusBar, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, StatusBar, StyleSheet, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { palette, radius, shadows, space } from '@/design/tokens';
 import { t } from '@/i18n';
@@ -30,6 +30,13 @@ interface PickerProps<Value extends OptionValue> {
   /** Lines the menu up with the window's right edge, for a small trigger on that side. */
   opensAtRight?: boolean;
   testID?: string;
+}
+
+/** In a browser the library's Modal is a dialog, and no prop of the library's can name it. */
+function DialogName({ name }: { name: string }) {
+  const nameDialog = (marker: unknown) =>
+    (marker as Element | null)?.closest('[aria-modal]')?.setAttribute('aria-label', name);
+  return <View ref={nameDialog} />;
 }
 
 /** A menu that drops from its trigger. The trigger and rows are ours, as the library's have no roles. */
@@ -113,6 +120,8 @@ export function Picker<Value extends OptionValue>({
           ...KEYBOARD_SCROLL_PROPS,
           role: 'radiogroup',
           accessibilityLabel: label,
+          testID: 'menu',
+          ListHeaderComponent: Platform.OS === 'web' ? <DialogName name={label} /> : null,
           ListEmptyComponent: <ListRow title={t('common.noMatches')} titleTone="muted" />,
         }}
         placeholder=""

@@ -27,6 +27,7 @@ function ModalLayer({ children }: PropsWithChildren) {
       role="dialog"
       aria-modal
       aria-label={t('common.sheet')}
+      testID="sheet"
       style={[StyleSheet.absoluteFill, styles.layer]}>
       {children}
     </View>
@@ -45,6 +46,8 @@ export function SheetFrame(props: SheetFrameProps) {
 
 function MountedSheet({ isOpen, onClose, title, isTall, children }: SheetFrameProps) {
   const sheet = useRef<BottomSheetModal>(null);
+  // Unlike `sheet`, this is not cleared on unmounting.
+  const lastShown = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
   const { width } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
@@ -54,6 +57,7 @@ function MountedSheet({ isOpen, onClose, title, isTall, children }: SheetFramePr
     // Dismissing a sheet that has already gone would stop it opening again.
     if (isOpen === isPresented.current) return;
     isPresented.current = isOpen;
+    lastShown.current = sheet.current;
     Keyboard.dismiss();
     if (isOpen) sheet.current?.present();
     else sheet.current?.dismiss();
@@ -76,6 +80,11 @@ function MountedSheet({ isOpen, onClose, title, isTall, children }: SheetFramePr
     []
   );
 
+  // The library lets a sheet rise, and stay, when its screen goes in the frame before.
+  function dismissIfUnwanted(index: number) {
+    if (index >= 0 && !isPresented.current) lastShown.current?.dismiss();
+  }
+
   function reportDismissal() {
     if (!isPresented.current) return;
     isPresented.current = false;
@@ -92,6 +101,7 @@ function MountedSheet({ isOpen, onClose, title, isTall, children }: SheetFramePr
       enableDynamicSizing={!isTall}
       snapPoints={isTall ? FULL_HEIGHT : undefined}
       topInset={top + space.xl}
+      onChange={dismissIfUnwanted}
       onDismiss={reportDismissal}
       containerComponent={ModalLayer}
       backdropComponent={SheetScrim}
