@@ -31,7 +31,7 @@ export async function openCore(services: Services) {
     openSettingsStore(services.preferences),
     services.presence.isOnline(),
   ]);
-  const { db, syncDb, onWritten } = await openSeededDatabase(services);
+  const { db, syncDb, readerDb, onWritten } = await openSeededDatabase(services);
   const api = await openGameApi(services, (characterId) => markSignedOut(db, characterId));
   const progress = createSyncProgressStore(isOnline);
   const sync = createScheduler(
@@ -49,5 +49,5 @@ export async function openCore(services: Services) {
     { db: syncDb, clock, notifier, settings },
     { presence, progress, onWritten }
   );
-  return { services, api, db, onWritten, settings, progress, sync, signIn, reminders };
+  return { services, api, db, readerDb, onWritten, settings, progress, sync, signIn, reminders };
 }

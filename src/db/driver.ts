@@ -7,27 +7,26 @@ import {
   type Dialect,
   type Driver,
 } from 'kysely';
-import PQueue from 'p-queue';
 import type { SqlConnection, SqlValue } from './connection';
 import { tableWrittenBy } from './tableUse';
+import type { TakeTurn } from './turns';
 
-class SharedConnectionAdapter extends SqliteAdapter {
+export type WriteListener = (tables: string[]) => void;
+
+class TurnTakingAdapter extends SqliteAdapter {
   // The driver takes turns by priority, which kysely's own first-come lock would undo.
   override get supportsMultipleConnections() {
     return true;
   }
 }
 
-/**
- * Shares one SQLite connection between kysely dialects, which take turns by priority.
- * After each turn, reports the tables that it wrote to.
- */
-export function shareConnection(sqlite: SqlConnection, onWritten: (tables: string[]) => void) {
-  const turns = new PQueue({ concurrency: 1 });
-  const written = new Set<string>();
-  let endTurn = () => {};
+interface Lease extends DatabaseConnection {
+  release(): void;
+}
 
-  const connection: DatabaseConnection = {
+function leaseOf(sqlite: SqlConnection, endTurn: () => void, onWritten: WriteListener): Lease {
+  const written = new Set<string>();
+  return {
     async executeQuery<Row>({ sql, parameters }: CompiledQuery) {
       const { rows, changes } = await sqlite.execute(sql, parameters as SqlValue[]);
       const table = tableWrittenBy(sql);
@@ -37,40 +36,41 @@ export function shareConnection(sqlite: SqlConnection, onWritten: (tables: strin
     streamQuery() {
       throw new Error('Page through SQLite rows with a limit; they are not streamed.');
     },
+    release() {
+      endTurn();
+      if (written.size > 0) onWritten([...written]);
+    },
   };
+}
 
+/** Takes a turn for each query or transaction, and then reports the tables that it wrote to. */
+export function dialectOf(
+  sqlite: SqlConnection,
+  takeTurn: TakeTurn,
+  onWritten: WriteListener
+): Dialect {
   async function run(sql: string) {
-    await connection.executeQuery(CompiledQuery.raw(sql));
+    await sqlite.execute(sql, []);
   }
 
-  const driverAt = (priority: number): Driver => ({
+  const driver: Driver = {
     init: async () => {},
-    acquireConnection: () =>
-      new Promise((begin) => {
-        const turn = () =>
-          new Promise<void>((end) => {
-            endTurn = end;
-            begin(connection);
-          });
-        void turns.add(turn, { priority });
-      }),
-    async releaseConnection() {
-      const tables = [...written];
-      written.clear();
-      endTurn();
-      if (tables.length > 0) onWritten(tables);
-    },
+    acquireConnection: async () => leaseOf(sqlite, await takeTurn(), onWritten),
+    releaseConnection: async (lease: Lease) => lease.release(),
     beginTransaction: () => run('begin immediate'),
     commitTransaction: () => run('commit'),
     // On a full disk SQLite has rolled back already, and this error would hide that cause.
     rollbackTransaction: () => run('rollback').catch(() => {}),
-    destroy: () => turns.add(() => sqlite.close()),
-  });
+    async destroy() {
+      const endTurn = await takeTurn();
+      await sqlite.close().finally(endTurn);
+    },
+  };
 
-  return (priority: number): Dialect => ({
-    createAdapter: () => new SharedConnectionAdapter(),
-    createDriver: () => driverAt(priority),
+  return {
+    createAdapter: () => new TurnTakingAdapter(),
+    createDriver: () => driver,
     createIntrospector: (db) => new SqliteIntrospector(db),
     createQueryCompiler: () => new SqliteQueryCompiler(),
-  });
+  };
 }

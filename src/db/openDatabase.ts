@@ -1,8 +1,10 @@
 import { Kysely, sql } from 'kysely';
 import type { SqlConnection } from './connection';
-import { shareConnection } from './driver';
+import { dialectOf, type WriteListener } from './driver';
 import { migrate } from './migrations/migrate';
 import type { Db, Tables } from './tables';
+import { tablesReadBy } from './tableUse';
+import { createTurns } from './turns';
 
 const PRAGMAS = [
   'page_size = 16384',
@@ -14,29 +16,35 @@ const PRAGMAS = [
   'cache_size = -65536',
 ];
 
-type WriteListener = (tables: string[]) => void;
+const PRIORITY = { player: 1, sync: 0 };
 
 export interface Database {
-  /** For screens and the player's own changes. Goes ahead of any waiting sync work. */
+  /** For what the player does. Goes ahead of any waiting sync work. */
   db: Db;
   syncDb: Db;
+  /** For screens, and only to read. Their queries go out together, ahead of any sync work. */
+  readerDb(onRead: (tables: string[]) => void): Db;
   onWritten(listener: WriteListener): () => void;
 }
 
 /** Takes over a SQLite connection and brings its schema up to date. */
 export async function openDatabase(sqlite: SqlConnection): Promise<Database> {
   const listeners = new Set<WriteListener>();
-  const dialectAt = shareConnection(sqlite, (tables) => {
-    for (const listener of listeners) listener(tables);
-  });
-  const db = new Kysely<Tables>({ dialect: dialectAt(1) });
+  const announce: WriteListener = (tables) => listeners.forEach((listener) => listener(tables));
+  const turns = createTurns();
+  const dbAt = (priority: number) =>
+    new Kysely<Tables>({ dialect: dialectOf(sqlite, turns.alone(priority), announce) });
+  const reading = dialectOf(sqlite, turns.together(PRIORITY.player), announce);
+  const db = dbAt(PRIORITY.player);
 
   for (const pragma of PRAGMAS) await sql.raw(`pragma ${pragma}`).execute(db);
   await migrate(db);
 
   return {
     db,
-    syncDb: new Kysely<Tables>({ dialect: dialectAt(0) }),
+    syncDb: dbAt(PRIORITY.sync),
+    readerDb: (onRead) =>
+      new Kysely<Tables>({ dialect: reading, log: ({ query }) => onRead(tablesReadBy(query.sql)) }),
     onWritten(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -50,7 +50,7 @@ export function useHasSynced(characterId: number, sectionId: string): boolean {
 export function useFirstSync(characterId: number) {
   return firstSyncProgress({
     statuses: useSectionStatuses(characterId),
-    sectionsLeft: useStore(useCore().progress, (state) => state.sectionsLeft[characterId] ?? 0),
+    sectionsLeft: useStore(useCore().progress, (state) => state.sectionsLeft.get(characterId) ?? 0),
     sectionCount: CHARACTER_SECTIONS.length,
     canSync: useConnection().canRefresh,
   });

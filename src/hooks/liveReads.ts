@@ -1,9 +1,8 @@
 import { QueryClient, type DefaultOptions, type Query } from '@tanstack/react-query';
 import { clamp, delay, memoize } from 'es-toolkit';
-import { SqliteQueryCompiler } from 'kysely';
 import type { Core } from '@/bootstrap/core';
 import type { Db } from '@/db/tables';
-import { tablesReadBy } from '@/db/tableUse';
+import { isSyncing } from '@/stores/syncProgress';
 
 // Deleting from these cascades to tables that the statement does not name.
 const TOUCH_EVERYTHING = ['owners', 'directors'];
@@ -21,9 +20,8 @@ const defaultOptions: DefaultOptions = {
 export type Reader<Args extends unknown[], Data> = (db: Db, ...args: Args) => Promise<Data>;
 
 /** Learns which tables each read uses, and runs it again when one of them is written. */
-function createLiveReads({ db, onWritten, progress, services: { clock } }: Core) {
+function createLiveReads({ readerDb, onWritten, progress, services: { clock } }: Core) {
   const queryClient = new QueryClient({ defaultOptions });
-  const compiler = new SqliteQueryCompiler();
   const tablesByRead: Set<string>[] = [];
   const written = new Set<string>();
   let isFollowing = false;
@@ -31,14 +29,7 @@ function createLiveReads({ db, onWritten, progress, services: { clock } }: Core)
 
   const track = memoize((_read: unknown) => {
     const tables = new Set<string>();
-    const trackedDb = db.withPlugin({
-      transformQuery({ node, queryId }) {
-        for (const table of tablesReadBy(compiler.compileQuery(node, queryId).sql))
-          tables.add(table);
-        return node;
-      },
-      transformResult: async ({ result }) => result,
-    });
+    const trackedDb = readerDb((read) => read.forEach((table) => tables.add(table)));
     return { readId: tablesByRead.push(tables) - 1, trackedDb };
   });
 
@@ -64,11 +55,10 @@ function createLiveReads({ db, onWritten, progress, services: { clock } }: Core)
     while (written.size > 0) {
       const startedAt = clock.now();
       await catchUp();
-      const isSyncing = Object.values(progress.getState().sectionsLeft).some(Boolean);
       const work = clock.now() - startedAt;
       const rest = clamp(
         work * REST_PER_WORK,
-        isSyncing ? LEAST_REST_WHILE_SYNCING : 0,
+        isSyncing(progress.getState()) ? LEAST_REST_WHILE_SYNCING : 0,
         LONGEST_REST
       );
       await delay(rest);

@@ -4,6 +4,7 @@ import { listStatuses } from '@/db/sync/sectionStatuses';
 import type { OwnerIds } from '@/features/owners';
 import { freshnessOf, type Freshness } from '@/features/sync/freshness';
 import { t } from '@/i18n';
+import { isSyncing } from '@/stores/syncProgress';
 import { sections } from '@/sync/sections';
 import { useCore } from './core';
 import { useOwners } from './roster';
@@ -22,8 +23,8 @@ export function useConnection() {
 }
 
 export function useIsSyncing(ownerIds: OwnerIds): boolean {
-  return useStore(useCore().progress, ({ sectionsLeft }) =>
-    (ownerIds?.map((id) => sectionsLeft[id]) ?? Object.values(sectionsLeft)).some(Boolean)
+  return useStore(useCore().progress, (progress) =>
+    ownerIds ? ownerIds.some((id) => progress.sectionsLeft.has(id)) : isSyncing(progress)
   );
 }
 

@@ -21,7 +21,7 @@ export function useRead<Args extends unknown[], Data>(
   ...args: Args
 ): Read<Data> {
   const { readId, trackedDb } = liveReadsOf(useCore()).track(read);
-  const query = useQuery({
+  const { data, isPlaceholderData, isError, refetch } = useQuery({
     queryKey: [readId, ...args],
     // Boxed, because TanStack Query refuses an undefined answer.
     queryFn: async () => ({ answer: await read(trackedDb, ...args) }),
@@ -29,10 +29,10 @@ export function useRead<Args extends unknown[], Data>(
     subscribed: use(VisibleContext),
   });
   return {
-    data: query.data?.answer,
-    isOutdated: query.isPlaceholderData,
-    hasFailed: query.isError,
-    retry: () => void query.refetch(),
+    data: data?.answer,
+    isOutdated: isPlaceholderData,
+    hasFailed: isError,
+    retry: () => void refetch(),
   };
 }
 

@@ -17,15 +17,23 @@ async function open(): Promise<SqlConnection> {
     }
   }
 
+  async function keep(sql: string, statement: SQLiteStatement) {
+    const twin = prepared.get(sql);
+    prepared.set(sql, statement);
+    await twin?.finalizeAsync();
+  }
+
   return {
     async execute(sql, values) {
       await finalizeAllBut(STATEMENTS_KEPT);
-      const statement = prepared.get(sql) ?? (await database.prepareAsync(sql));
+      // Taken out while it runs, so that the same read at the same time gets one of its own.
+      const kept = prepared.get(sql);
       prepared.delete(sql);
+      const statement = kept ?? (await database.prepareAsync(sql));
       try {
         const result = await statement.executeAsync(values);
         const rows = await result.getAllAsync();
-        prepared.set(sql, statement);
+        await keep(sql, statement);
         // `changes` is read at the first row, before SQLite has counted a write that returns rows.
         return { rows, changes: rows.length || result.changes };
       } catch (error) {

@@ -24,7 +24,7 @@ export function createScheduler(
 ) {
   const { db, clock } = tools;
   const tasks = createTaskQueue(perform, progress);
-  const alarm = createAlarm(clock, () => void round({}, { onlyWaking: !hasDroppedWork }));
+  const alarm = createAlarm(clock, () => void round({ onlyWaking: !hasDroppedWork }));
   const rounds = new Set<Promise<void>>();
   const interruptions = new Set<Promise<unknown>>();
   const demands = new Set<JobControl>();
@@ -74,15 +74,14 @@ export function createScheduler(
     }
   }
 
-  async function runDue(scope: RoundScope, onlyWaking: boolean) {
+  async function runDue(scope: RoundScope) {
     const plan = await planRound(db, sections, scope);
     if (!mayRun()) return;
-    if (!onlyWaking && !scope.ownerIds && !scope.sectionIds) hasDroppedWork = false;
+    if (!scope.onlyWaking && !scope.ownerIds && !scope.sectionIds) hasDroppedWork = false;
     const awaited = [];
-    for (const { owner, section, status } of plan) {
-      if (onlyWaking && !status.wakesWhenDue) continue;
+    for (const { owner, section, status, priority } of plan) {
       if (isDue(status, clock.now())) {
-        const done = tasks.add(owner, section);
+        const done = tasks.add(owner, section, priority);
         if (section.tier !== 'idle') awaited.push(done);
       } else if (status.wakesWhenDue) alarm.ringBy(status.dueAt);
     }
@@ -90,8 +89,8 @@ export function createScheduler(
     liftSpentHold();
   }
 
-  function round(scope: RoundScope, { onlyWaking = false } = {}) {
-    const running: Promise<void> = runDue(scope, onlyWaking)
+  function round(scope: RoundScope = {}) {
+    const running: Promise<void> = runDue(scope)
       .catch(() => startOverAt(clock.now() + PAUSE_AFTER_STORAGE_FAULT))
       .finally(() => rounds.delete(running));
     rounds.add(running);
@@ -121,7 +120,7 @@ export function createScheduler(
 
   return {
     /** Syncs what is due in the scope, not waiting for idle work. Failures go to the statuses. */
-    refresh: (scope: RoundScope = {}) => round(scope),
+    refresh: round,
 
     /** Resolves once nothing is running, chores included. Retries may still be waiting. */
     async settled() {

@@ -5,12 +5,16 @@ import type { Job, SyncOwner } from './job';
 import { pull, type Pulled, type Resource } from './pull';
 
 /** Most urgent first. Each tier starts, for every owner, before the next. */
-export const TIERS = ['roster', 'deadlines', 'details', 'bulk', 'lookups', 'idle'] as const;
+const TIERS = ['roster', 'deadlines', 'details', 'bulk', 'lookups', 'idle'] as const;
+
+type Tier = (typeof TIERS)[number];
+
+export const priorityOf = (tier: Tier) => -TIERS.indexOf(tier);
 
 interface Heading {
   id: string;
   label: PhraseKey;
-  tier: (typeof TIERS)[number];
+  tier: Tier;
   /** Sections of the same owner, from an earlier tier, that it lets finish first. */
   after?: readonly string[];
 }

@@ -15,13 +15,8 @@ async function readAttributes(db: Db, characterIds: OwnerIds) {
   return new Map(rows.map(({ characterId, ...attributes }) => [characterId, attributes]));
 }
 
-/** One for each character whose skills have synced. For many characters, name the skills. */
-export async function readSkillSheets(
-  db: Db,
-  characterIds: OwnerIds,
-  skillIds?: readonly number[]
-): Promise<SkillSheet[]> {
-  const synced = await db
+function listSynced(db: Db, characterIds: OwnerIds) {
+  return db
     .selectFrom('skillTotals as synced')
     .leftJoin('chosenClones', 'chosenClones.characterId', 'synced.characterId')
     .select(({ exists, selectFrom }) => [
@@ -36,8 +31,19 @@ export async function readSkillSheets(
     ])
     .where(ownedBy('synced.characterId', characterIds))
     .execute();
-  const attributes = await readAttributes(db, characterIds);
-  const reported = await readReportedSkills(db, characterIds, skillIds);
+}
+
+/** One for each character whose skills have synced. For many characters, name the skills. */
+export async function readSkillSheets(
+  db: Db,
+  characterIds: OwnerIds,
+  skillIds?: readonly number[]
+): Promise<SkillSheet[]> {
+  const [synced, attributes, reported] = await Promise.all([
+    listSynced(db, characterIds),
+    readAttributes(db, characterIds),
+    readReportedSkills(db, characterIds, skillIds),
+  ]);
   return synced.map(({ characterId, chosenClone, hasCappedSkill }) => ({
     characterId,
     chosenClone,

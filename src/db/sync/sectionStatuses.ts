@@ -10,11 +10,12 @@ const statuses = (db: Db) =>
 
 export function listStatuses(
   db: Db,
-  only: { ownerIds?: readonly number[]; sectionIds?: readonly string[] } = {}
+  only: { ownerIds?: readonly number[]; sectionIds?: readonly string[]; isWaking?: boolean } = {}
 ): Promise<OwnedStatus[]> {
   let query = statuses(db);
   if (only.ownerIds) query = query.where('ownerId', 'in', only.ownerIds);
   if (only.sectionIds) query = query.where('sectionId', 'in', only.sectionIds);
+  if (only.isWaking) query = query.where('wakesWhenDue', '=', 1);
   return query.execute();
 }
 

@@ -4,7 +4,7 @@ import type { Tables } from '@/db/tables';
 import { CHANNELS } from '@/features/notifications/wording';
 import { MINUTE, SECOND } from '@/features/time';
 import type { Presence } from '@/platform/ports';
-import type { SyncProgress, SyncProgressStore } from '@/stores/syncProgress';
+import { isSyncing, type SyncProgressStore } from '@/stores/syncProgress';
 import { createAlarm } from '../alarm';
 import { reconcile, type ReminderTools } from './reconcile';
 
@@ -22,8 +22,6 @@ const DEADLINE_TABLES: (keyof Tables)[] = [
 const NAME_TABLES: (keyof Tables)[] = ['places', 'itemTypes'];
 
 const PATIENCE = { atStart: 5 * SECOND, duringSync: 20 * SECOND, forNames: MINUTE };
-
-const isSyncing = ({ sectionsLeft }: SyncProgress) => Object.values(sectionsLeft).some(Boolean);
 
 interface Signals {
   presence: Presence;
@@ -85,6 +83,8 @@ export function createReminders(tools: ReminderTools, { presence, progress, onWr
   });
   // The player may have changed the permission in the system's settings.
   presence.onForeground(() => replanWithin(SECOND));
+  // No timer runs once the player has left.
+  presence.onBackground(() => isOutdated && replan());
   replanWithin(PATIENCE.atStart);
 
   return {
