@@ -1,32 +1,39 @@
+import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
-import { readAssetListing, type ListExtent } from '@/db/assets/listing';
+import { readAssetListing } from '@/db/assets/listing';
 import { readContents, readHolder, type HolderKey } from '@/db/assets/rows';
 import { readHoldings } from '@/db/assets/summary';
-import { FIRST_ROWS_OF_A_PLACE, type AssetFilter } from '@/features/assets/filter';
+import { FIRST_ROWS_OF_A_PLACE, type AssetFilter, type RowLimits } from '@/features/assets/filter';
 import { useGrowingRead, useRead } from './useRead';
 
 // One open place is enough to fill a screen.
-const FIRST_EXTENT: ListExtent = { lines: 1 + FIRST_ROWS_OF_A_PLACE, rowLimits: {} };
+const FIRST_LINES = 1 + FIRST_ROWS_OF_A_PLACE;
 
 export const useHoldings = () => useRead(readHoldings, null);
 
-/** The list for a filter. What was opened and loaded is forgotten when the filter changes. */
+/**
+ * The list for a filter. What was opened and loaded is forgotten when the filter changes. So that
+ * fast typing cannot queue up searches, the next starts only when the last has answered.
+ */
 export function useAssetListing(filter: AssetFilter) {
-  const filterKey = JSON.stringify(filter);
-  const [chosen, choose] = useState({ filterKey, extent: FIRST_EXTENT });
-  const extent = chosen.filterKey === filterKey ? chosen.extent : FIRST_EXTENT;
-  const listing = useRead(readAssetListing, filter, extent);
-  const extend = (change: Partial<ListExtent>) =>
-    choose({ filterKey, extent: { ...extent, ...change } });
+  const [asked, setAsked] = useState(filter);
+  const [lines, setLines] = useState(FIRST_LINES);
+  const [rowLimits, setRowLimits] = useState<RowLimits>({});
+  const listing = useRead(readAssetListing, asked, { lines, rowLimits });
+  if (!listing.isOutdated && !isEqual(asked, filter)) {
+    setAsked(filter);
+    setLines(FIRST_LINES);
+    setRowLimits({});
+  }
 
-  return {
-    ...listing,
-    showRows: (placeId: number, limit: number) =>
-      extend({ rowLimits: { ...extent.rowLimits, [placeId]: limit } }),
-    loadMore() {
-      if (listing.data?.hasMore && !listing.isOutdated) extend({ lines: extent.lines * 2 });
-    },
-  };
+  const showRows = (placeId: number, limit: number) =>
+    setRowLimits((limits) => ({ ...limits, [placeId]: limit }));
+
+  function loadMore() {
+    if (listing.data?.hasMore && !listing.isOutdated) setLines(lines * 2);
+  }
+
+  return { ...listing, showRows, loadMore };
 }
 
 export const useHolder = (key: HolderKey) => useRead(readHolder, key);

@@ -1,4 +1,4 @@
-import { use, useDeferredValue, useState } from 'react';
+import { use, useState } from 'react';
 import type { PlaceSection } from '@/db/assets/listing';
 import type { AssetRow } from '@/db/assets/rows';
 import { FIRST_ROWS_OF_A_PLACE } from '@/features/assets/filter';
@@ -31,17 +31,18 @@ const GROWTH = 4;
 export function AssetList() {
   const { ownerIds, narrowTo } = useOwnerScope();
   const [search, setSearch] = useState('');
-  const filter = { ownerIds, search: useDeferredValue(search) };
+  const filter = { ownerIds, search };
   const listing = useAssetListing(filter);
   const [openHolder, open] = useOpenHolder();
   const pane = use(PaneContext);
   const isRoomy = useLayout().isSplit && pane === 'whole';
-  const isSearch = listing.data?.isSearch;
+  const { data, showRows } = listing;
+  const isSearch = data?.isSearch;
 
   function sectionOf(section: PlaceSection): ListSection<Line> {
     const { place, rows, hasMoreRows } = section;
     const isOpen = rows.length > 0;
-    const toggle = () => listing.showRows(place.placeId, isOpen ? 0 : FIRST_ROWS_OF_A_PLACE);
+    const toggle = () => showRows(place.placeId, isOpen ? 0 : FIRST_ROWS_OF_A_PLACE);
     return {
       key: place.placeId,
       lead: <PlaceRow place={place} isOpen={isOpen} onPress={toggle} />,
@@ -67,7 +68,7 @@ export function AssetList() {
       title={t('assets.showMore')}
       titleTone="accent"
       label={t('assets.showMoreAt', { place: placeLabel(place) })}
-      onPress={() => listing.showRows(place.placeId, rows.length * GROWTH)}
+      onPress={() => showRows(place.placeId, rows.length * GROWTH)}
     />
   );
 
@@ -75,18 +76,14 @@ export function AssetList() {
     <GroupedList
       header={
         <>
-          {listing.data && <ListTotals listing={listing.data} />}
+          {data && <ListTotals listing={data} />}
           <FilterBar value={search} onChangeText={setSearch} placeholder={t('assets.search')}>
             <OwnerChip />
-            <ExportButton
-              sheet="assets"
-              filter={filter}
-              isDisabled={!listing.data?.totals.itemCount}
-            />
+            <ExportButton sheet="assets" filter={filter} isDisabled={!data?.totals.itemCount} />
           </FilterBar>
         </>
       }
-      sections={listing.data?.sections.map(sectionOf) ?? []}
+      sections={data?.sections.map(sectionOf) ?? []}
       keyOf={(line) => ('place' in line ? 'more' : `${line.ownerId}-${line.itemId}`)}
       shapeOf={(line) => ('place' in line ? 'more' : 'item')}
       renderRow={(line) => ('place' in line ? renderShowMore(line) : renderItem(line))}

@@ -1,4 +1,5 @@
 export { ActionBar } from './ActionBar';
+export { Afterwards } from './Afterwards';
 export { AppText, Toned, type AppTextProps } from './AppText';
 export { Avatar, type AvatarProps } from './Avatar';
 export { Backdrop } from './Backdrop';

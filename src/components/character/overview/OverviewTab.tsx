@@ -6,7 +6,7 @@ import { t } from '@/i18n';
 import { CharacterAlerts } from '../../accounts/CharacterAlerts';
 import { RemoveCharacterDialog } from '../../roster/RemoveCharacterDialog';
 import { ReadState } from '../../shell';
-import { Button, ScrollPage, useDisclosure } from '../../ui';
+import { Afterwards, Button, ScrollPage, useDisclosure } from '../../ui';
 import { AttributesCard } from './AttributesCard';
 import { CloneRows } from './CloneRows';
 import { ImplantRows } from './ImplantRows';
@@ -27,10 +27,12 @@ export function OverviewTab({ character }: { character: RosterCharacter }) {
         <>
           <PilotRows character={character} sheet={sheet} />
           {sheet.attributes && <AttributesCard attributes={sheet.attributes} />}
-          <ImplantRows characterId={character.id} implants={sheet.implants} />
-          <CloneRows character={character} sheet={sheet} />
-          <CharacterAlerts characterId={character.id} />
-          <SyncRows character={character} />
+          <Afterwards>
+            <ImplantRows characterId={character.id} implants={sheet.implants} />
+            <CloneRows character={character} sheet={sheet} />
+            <CharacterAlerts characterId={character.id} />
+            <SyncRows character={character} />
+          </Afterwards>
         </>
       ) : (
         <ReadState read={read} />
