@@ -93,6 +93,13 @@ export function createLogins({ sso, vault, clock, onSignedOut }: LoginsOptions) 
       if (grant?.accessToken === refusedToken) grant.accessExpiresAt = 0;
     },
 
+    /** A refresh that failed for want of a network is worth trying again at once. */
+    noteReconnection() {
+      for (const login of logins.values()) {
+        if (isFailure(login.failure?.error, 'unreachable')) login.failure = undefined;
+      }
+    },
+
     adopt(grant: Grant) {
       logins.set(grant.identity.characterId, { grant });
       return vault.add(grant.identity.characterId, grant.refreshToken);

@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit';
+import { attempt, memoize, once } from 'es-toolkit';
 import { z } from 'zod';
 import { Failure } from './failures';
 
@@ -26,12 +26,15 @@ export const errorIn = (text: string) => attempt(() => readBody(errorBody, text)
 
 /** A list, less its odd rows. A list with nothing but odd rows is no list at all. */
 export function rowsOf<Row>(schema: z.ZodType<Row>) {
+  // Compiling is several times faster by the row, and waits so as not to slow the launch.
+  const compiled = once(() => z.compile(schema));
   return z
     .custom<unknown[]>(Array.isArray)
     .transform((given) => {
+      const row = compiled();
       const rows: Row[] = [];
       for (const candidate of given) {
-        const result = schema.safeParse(candidate);
+        const result = row.safeParse(candidate);
         if (result.success) rows.push(result.data);
       }
       return { rows, skippedRows: given.length - rows.length };
@@ -39,6 +42,8 @@ export function rowsOf<Row>(schema: z.ZodType<Row>) {
     .refine(({ rows, skippedRows }) => rows.length > 0 || skippedRows === 0);
 }
 
+const listOf = memoize(rowsOf) as typeof rowsOf;
+
 export function readRows<Row>(schema: z.ZodType<Row>, text: string | null) {
-  return readBody(rowsOf(schema), text);
+  return readBody(listOf(schema), text);
 }

@@ -1,67 +1,88 @@
 import { chunk, range } from 'es-toolkit';
-import { sql, type Insertable, type RawBuilder, type Selectable } from 'kysely';
+import { CompiledQuery, sql, type Insertable } from 'kysely';
 import type { Db, Tables } from './tables';
 
 type Table = keyof Tables;
-type Rows<T extends Table> = readonly Insertable<Tables[T]>[];
+type Row<T extends Table> = Insertable<Tables[T]>;
 type Column<T extends Table> = keyof Tables[T] & string;
 
 const ROWS_PER_STATEMENT = 2500;
+const KEEPING_HELD = 'on conflict do nothing';
 
-export const columnList = (columns: readonly string[], prefix = '') =>
-  sql.raw(columns.map((column) => `${prefix}"${column.replaceAll('"', '""')}"`).join(', '));
+// A sync runs these statements tens of thousands of times, so they skip the query builder.
+const run = (db: Db, text: string, values: unknown[]) =>
+  db.executeQuery(CompiledQuery.raw(text, values));
+
+const columnList = (columns: readonly string[], prefix = '') =>
+  columns.map((column) => `${prefix}"${column.replaceAll('"', '""')}"`).join();
+
+const slotsFor = (values: object) => Object.keys(values).map(() => '?');
 
 const columnsOf = (rows: readonly object[]) => Object.keys(rows[0] ?? {});
 
-/** Rows cross to SQLite as one JSON text, which is many times faster than binding each value. */
-export function selectFromJson(columnCount: number, rows: readonly unknown[][]) {
-  const cells = range(columnCount).map((index) => `cells ->> '$[${index}]'`);
+/**
+ * Rows cross to SQLite as one JSON text, which is many times faster than binding each value.
+ * The statement takes the values that all rows share, and then that text.
+ */
+function intoFromJson(table: Table, columns: readonly string[], shared: object = {}) {
+  const cells = range(columns.length).map((index) => `cells ->> '$[${index}]'`);
   // The offset keeps SQLite from merging the two selects, which would parse a row for every cell.
-  return sql`select ${sql.raw(cells.join(', '))} from (
-    select jsonb(value) as cells from json_each(${JSON.stringify(rows)}) limit -1 offset 0
-  ) where true`;
+  return `into ${table} (${columnList([...Object.keys(shared), ...columns])})
+    select ${[...slotsFor(shared), ...cells].join()}
+    from (select jsonb(value) as cells from json_each(?) limit -1 offset 0) where true`;
 }
 
-async function writeRows(db: Db, table: Table, rows: readonly object[], tail: RawBuilder<unknown>) {
-  const columns = columnsOf(rows);
+async function writeRows(db: Db, table: Table, rows: readonly object[], tail: string, shared = {}) {
+  const columns = columnsOf(rows).filter((column) => !(column in shared));
+  const text = `insert ${intoFromJson(table, columns, shared)} ${tail}`;
   for (const batch of chunk(rows as Record<string, unknown>[], ROWS_PER_STATEMENT)) {
     const cells = batch.map((row) => columns.map((column) => row[column]));
-    await sql`insert into ${sql.table(table)} (${columnList(columns)})
-      ${selectFromJson(columns.length, cells)} ${tail}`.execute(db);
+    await run(db, text, [...Object.values(shared), JSON.stringify(cells)]);
   }
 }
 
-/** Adds rows, passing over those whose key is there already. All rows name the same columns. */
-export function insertRows<T extends Table>(db: Db, table: T, rows: Rows<T>) {
-  return writeRows(db, table, rows, sql`on conflict do nothing`);
+/**
+ * Adds rows, passing over those whose key is there already. All rows name the same columns, and
+ * `shared` fills in those that are alike for all.
+ */
+export function insertRows<T extends Table, Shared extends Partial<Row<T>> = object>(
+  db: Db,
+  table: T,
+  rows: readonly Omit<Row<T>, keyof Shared>[],
+  shared?: Shared
+) {
+  return writeRows(db, table, rows, KEEPING_HELD, shared);
 }
 
 /** Adds rows or updates them by key. A row that would stay the same is not rewritten. */
-export async function upsertRows<T extends Table>(
+export function upsertRows<T extends Table>(
   db: Db,
   table: T,
   key: Column<T>[],
-  rows: Rows<T>
+  rows: readonly Row<T>[]
 ) {
   const others = columnsOf(rows).filter((column) => !key.includes(column as Column<T>));
-  if (others.length === 0) return insertRows(db, table, rows);
-  const held = sql`(${columnList(others)})`;
-  const given = sql`(${columnList(others, 'excluded.')})`;
-  const update = sql`do update set ${held} = ${given} where ${held} is not ${given}`;
-  await writeRows(db, table, rows, sql`on conflict (${columnList(key)}) ${update}`);
+  const [held, given] = [columnList(others), columnList(others, 'excluded.')];
+  const updating = `on conflict (${columnList(key)})
+    do update set (${held}) = (${given}) where (${held}) is not (${given})`;
+  return writeRows(db, table, rows, others.length > 0 ? updating : KEEPING_HELD);
 }
 
 /** Swaps the rows that match `scope`, such as one owner's, for new ones. Use in a transaction. */
-export async function replaceRows<T extends Table, Scope extends Partial<Selectable<Tables[T]>>>(
+export async function replaceRows<T extends Table, Scope extends Partial<Row<T>>>(
   db: Db,
   table: T,
   scope: Scope,
-  rows: readonly Omit<Insertable<Tables[T]>, keyof Scope>[]
+  rows: readonly Omit<Row<T>, keyof Scope>[]
 ) {
-  const matches = Object.entries(scope).map(([name, value]) => sql`${sql.id(name)} = ${value}`);
-  await sql`delete from ${sql.table(table)} where ${sql.join(matches, sql` and `)}`.execute(db);
-  const scopedRows = rows.map((row) => ({ ...row, ...scope }));
-  await writeRows(db, table, scopedRows, sql`on conflict do nothing`);
+  const isInScope = `(${columnList(Object.keys(scope))}) = (${slotsFor(scope).join()})`;
+  await run(db, `delete from ${table} where ${isInScope}`, Object.values(scope));
+  await insertRows(db, table, rows, scope);
+}
+
+/** Puts rows that are lists of cells in place of any with the same key. */
+export function overwriteRows(db: Db, table: Table, columns: readonly string[], rows: unknown[][]) {
+  return run(db, `insert or replace ${intoFromJson(table, columns)}`, [JSON.stringify(rows)]);
 }
 
 /** A list for `in`, bound as one value however long it is. */

@@ -5,6 +5,7 @@ export function noteConnection({ progress, api }: Core, isOnline: boolean): bool
   if (isOnline === progress.getState().isOnline) return false;
   progress.setState({ isOnline, hold: null });
   api.esi.noteReconnection();
+  api.logins.noteReconnection();
   return true;
 }
 

@@ -1,7 +1,6 @@
-import { sql } from 'kysely';
 import type { Bundle, BundleTable, Edition, PackedTable } from '@/features/gameData/bundle';
 import bundledEdition from '~/assets/gameData/edition.json';
-import { columnList, idList, selectFromJson } from '../bulk';
+import { idList, overwriteRows } from '../bulk';
 import type { Db } from '../tables';
 import { releaseTypeReplies } from './typeReplies';
 
@@ -15,12 +14,6 @@ const bundled: GameDataSource = {
   // Megabytes of JSON, which only the first launch of an edition needs.
   load: async () => (await import('~/assets/gameData/tables.json')).default,
 };
-
-async function writeTable(db: Db, table: BundleTable, { columns, rows }: PackedTable) {
-  if (rows.length === 0) return;
-  await sql`insert or replace into ${sql.table(table)} (${columnList(columns)})
-    ${selectFromJson(columns.length, rows)}`.execute(db);
-}
 
 // Replacing rows by key would leave behind a requirement or a bonus that a type has lost.
 async function forgetDetailsOf(db: Db, { columns, rows }: PackedTable) {
@@ -44,7 +37,8 @@ export async function seedGameData(db: Db, { edition, load } = bundled): Promise
     // The rows that those ETags vouched for are about to be overwritten.
     await releaseTypeReplies(trx);
     for (const table of Object.keys(bundle) as BundleTable[]) {
-      await writeTable(trx, table, bundle[table]);
+      const { columns, rows } = bundle[table];
+      if (rows.length > 0) await overwriteRows(trx, table, columns, rows);
     }
     await trx
       .insertInto('places')

@@ -28,9 +28,9 @@ function sumDays(db: Db, ownerId: number, entries: readonly JournalEntry[]) {
 /** The one way into the journal: adds what is new, and keeps the daily sums. Use in a transaction. */
 export async function storeJournal(db: Db, entries: readonly JournalEntry[]) {
   const rows = entries.map((entry) => ({
-    ...entry,
     change: entry.amount ?? 0,
     mayBeTransfer: mayBeTransfer(entry),
+    ...entry,
   }));
   await insertRows(db, 'journalEntries', rows);
   for (const [ownerId, own] of Object.entries(groupBy(entries, (entry) => entry.ownerId))) {

@@ -1,4 +1,4 @@
-import { chunk, range, sortBy } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
 import type { RouteParams } from '@/api/route';
 import type { Db } from '@/db/tables';
 import { listBalances } from '@/db/wallet/balances';
@@ -53,8 +53,9 @@ export function ledgerSection<Row extends { at: number }>({
     reply,
     async stage(rows, job, params) {
       const wallet = { ownerId: job.owner.id, division: divisionIn(params) };
+      const owned = rows.map((row) => Object.assign(row, wallet));
       // Oldest first: a walk back stops at a stored row, so a cut must leave no gap behind one.
-      const owned = sortBy([...rows].reverse(), ['at']).map((row) => ({ ...row, ...wallet }));
+      owned.reverse().sort((a, b) => a.at - b.at);
       const batches = chunk(owned, ROWS_PER_WRITE);
       const newest = batches.pop() ?? [];
       for (const batch of batches) await job.write((tx) => store(tx, batch, job.characterId));
