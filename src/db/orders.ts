@@ -69,7 +69,8 @@ export function tallyOpenOrders(
   horizon: number
 ): Promise<OrderTally[]> {
   const end = sql<number>`min(own.endsAt, ${horizon})`;
-  const value = sql<number>`total(iif(isBuy, escrow, price * volumeRemain))`;
+  const value = sql<number>`total(iif(isBuy, escrow, price * volumeRemain))
+    filter (where isCorporationList or not isForCorporation)`;
   return ordersOf(db, ownerIds)
     .where('isClosed', '=', 0)
     .select(['isBuy', end.as('endsAt'), count, value.as('value')])

@@ -17,7 +17,7 @@ const listed = (app, filter) => listOrders(app.db, { ...OPEN, ...filter }, 50);
 const totalsAt = async (app, now) =>
   orderTotalsOf(await tallyOpenOrders(app.db, null, NOW + DAY), now);
 
-test('an order in two lists is the corporation’s, and its issuer’s again after unlinking', async () => {
+test('an order in two lists is the corporation’s, and never adds to its issuer’s value', async () => {
   const order = anOrder(NOW, { is_corporation: true });
   const corporation = aCorporation({ orders: [order] });
   const director = aPilot({ corporationId: corporation.id, roles: ['Director'], orders: [order] });
@@ -34,7 +34,8 @@ test('an order in two lists is the corporation’s, and its issuer’s again aft
   await deleteOwner(app.db, corporation.id);
   await app.syncAfter(HOUR);
   expect(app.requests(/characters.*orders$/).at(-1).status).toBe(304);
-  expect(await listed(app)).toMatchObject([{ ownerId: director.id }]);
+  expect(await listed(app)).toMatchObject([{ ownerId: director.id, isForCorporation: 1 }]);
+  expect(await totalsAt(app, NOW)).toMatchObject({ count: 1, onSale: 0 });
 });
 
 test('an order expires by the clock, and leaves the totals and its slot', async () => {

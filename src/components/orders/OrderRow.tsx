@@ -49,7 +49,7 @@ export function OrderRow({ order, now }: { order: ListedOrder; now: number }) {
     <ListRow
       leading={<TypeIcon typeId={order.typeId} categoryId={order.categoryId} />}
       title={typeLabel(order.typeName)}
-      subtitle={joinFacts(terms, progress)}
+      subtitle={joinFacts(terms, progress, !!order.isForCorporation && t('wallet.forCorporation'))}
       subtitleTone="soft"
       {...standingOf(order, now)}
       footer={

@@ -4,6 +4,7 @@ export const orders = [
     isClosed integer not null,
     orderId integer not null,
     isCorporationList integer not null,
+    isForCorporation integer not null,
     typeId integer not null,
     isBuy integer not null,
     price real not null,

@@ -7,6 +7,8 @@ export interface OrderTables {
     isClosed: Flag;
     orderId: number;
     isCorporationList: Flag;
+    /** In its issuer's list, but with the corporation's goods or ISK. */
+    isForCorporation: Flag;
     typeId: number;
     isBuy: Flag;
     price: number;

@@ -12,6 +12,7 @@ const order = z
     order_id: id,
     type_id: id,
     is_buy_order: z.boolean().default(false),
+    is_corporation: z.boolean().default(false),
     price: z.number(),
     volume_remain: z.number(),
     volume_total: z.number(),
@@ -25,6 +26,7 @@ const order = z
     orderId: row.order_id,
     typeId: row.type_id,
     isBuy: row.is_buy_order,
+    isForCorporation: row.is_corporation,
     price: row.price,
     volumeRemain: row.volume_remain,
     volumeTotal: row.volume_total,
@@ -57,9 +59,12 @@ const orderList = ({ path, cacheSeconds, isClosed }: OrderList) =>
     },
     reply: list(order, ({ orderId }) => orderId),
     async store(tx, orders, { owner, characterId }) {
-      const isCorporationList = owner.kind === 'corporation';
-      const rows = orders.map((each) => ({ ...each, isCorporationList }));
-      await replaceRows(tx, 'marketOrders', { ownerId: owner.id, isClosed }, rows);
+      const listed = {
+        ownerId: owner.id,
+        isClosed,
+        isCorporationList: owner.kind === 'corporation',
+      };
+      await replaceRows(tx, 'marketOrders', listed, orders);
       const types = orders.map(({ typeId }) => typeId);
       await mention(tx, { types, places: orders.map(({ placeId }) => placeId) }, characterId);
     },
