@@ -28,6 +28,10 @@ export async function showInventory(tx: Db, ownerId: number, id: number) {
   await forgetNamesOfGoneItems(tx, ownerId);
 }
 
+export async function dropInventories(tx: Db, ownerId: number) {
+  await tx.deleteFrom('inventories').where('ownerId', '=', ownerId).execute();
+}
+
 export async function findHiddenInventory(db: Db, ownerId: number) {
   const hidden = await db
     .selectFrom('inventories')

@@ -16,7 +16,8 @@ export function readOwnedHulls(db: Db, ownerId: number) {
 }
 
 // Spares reading the goods of every owner who has none.
-const isInStock = (typeId: number) => sql<boolean>`instr(inventories.stock, ${`[${typeId},`}) > 0`;
+const isInStock = (typeId: number) => sql<boolean>`inventories.id in (
+  select id from inventories where instr(stock, ${`[${typeId},`}))`;
 
 /** Who has a hull and where, the largest holding first. */
 export function readHullPlaces(db: Db, typeId: number) {

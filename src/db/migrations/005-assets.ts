@@ -2,8 +2,11 @@ const OWNER = 'ownerId integer not null references owners on delete cascade';
 
 const changeStock = (inventory: 'old' | 'new', sign: '+' | '-') => `
   insert into assetStock
-    select value ->> 0, ${sign}(value ->> 1), ${sign}(value ->> 2), ${sign}(value ->> 3)
-    from json_each(${inventory}.stock) where ${inventory}.isShown
+    select sums ->> '$[0]', ${[1, 2, 3].map((index) => `${sign}(sums ->> '$[${index}]')`).join()}
+    from (
+      select jsonb(value) as sums from json_each(${inventory}.stock)
+      where ${inventory}.isShown limit -1 offset 0
+    ) where true
   on conflict do update set
     itemCount = itemCount + excluded.itemCount,
     quantity = quantity + excluded.quantity,

@@ -2,6 +2,7 @@ import { chunk } from 'es-toolkit';
 import { addFlownShip } from '@/db/assets/flownShip';
 import {
   discardSomeOf,
+  dropInventories,
   findHiddenInventory,
   openInventory,
   showInventory,
@@ -14,7 +15,7 @@ import { isAboard } from '@/features/assets/compartments';
 import { stowByRoot, type ListedItem, type StowedItem } from '@/features/assets/tree';
 import type { Job } from '../../job';
 
-const ROWS_A_TRANSACTION = 2500;
+const ROWS_A_TRANSACTION = 5000;
 
 type StoringJob = Pick<Job, 'owner' | 'characterId' | 'db' | 'write'>;
 
@@ -22,8 +23,8 @@ type StoringJob = Pick<Job, 'owner' | 'characterId' | 'db' | 'write'>;
 const isAtAPlace = (items: StowedItem[]) =>
   items.some(({ holderPosition, flag }) => holderPosition === null && !isAboard(flag));
 
-/** Writes an owner's goods out of sight, and returns the step that shows them. */
-export async function stageInventory(listed: ListedItem[], job: StoringJob) {
+/** Returns the step that shows the goods. */
+async function writeOutOfSight(listed: ListedItem[], job: StoringJob) {
   const byRoot = stowByRoot(listed);
   const itemsAt = (rootId: number) => byRoot.get(rootId) ?? [];
   const rootIds = [...byRoot.keys()];
@@ -44,6 +45,16 @@ export async function stageInventory(listed: ListedItem[], job: StoringJob) {
   return async (tx: Db) => {
     await showInventory(tx, job.owner.id, inventory.id);
     await mention(tx, { types, places }, job.characterId);
+  };
+}
+
+/** Returns the step that replaces an owner's goods. A long list is written ahead of that. */
+export async function stageInventory(listed: ListedItem[], job: StoringJob) {
+  if (listed.length > ROWS_A_TRANSACTION) return writeOutOfSight(listed, job);
+  return async (tx: Db) => {
+    await dropInventories(tx, job.owner.id);
+    const show = await writeOutOfSight(listed, { ...job, write: (step) => step(tx) });
+    await show(tx);
   };
 }
 
