@@ -20,7 +20,7 @@ import type { OwnerIds } from '@/features/owners';
 import { MINUTE } from '@/features/time';
 import type { Reader } from './liveReads';
 import { useNow } from './useNow';
-import { useGrowingRead, useRead } from './useRead';
+import { useGrowingRead, useRead, type Read } from './useRead';
 
 const useTodayStart = () => gameDayStart(useNow(MINUTE));
 
@@ -35,6 +35,11 @@ export const useNetToday = () => useRead(readNetOfDay, useTodayStart()).data;
 
 export const useJournalKinds = (ownerIds: OwnerIds) => useRead(listJournalKinds, ownerIds).data;
 
+export interface Ledger<Row> extends Read<Row[]> {
+  totals: LedgerTotals | undefined;
+  loadMore(): void;
+}
+
 /**
  * A search may have to read a whole ledger. So that fast typing cannot queue up such reads, the
  * next starts only when the last has answered, and the totals wait until the rows have caught up.
@@ -43,7 +48,7 @@ function useLedger<Filter, Row>(
   list: Reader<[Filter, number], Row[]>,
   total: Reader<[Filter], LedgerTotals>,
   filter: Filter
-) {
+): Ledger<Row> {
   const [asked, setAsked] = useState({ rows: filter, totals: filter });
   const rows = useGrowingRead(list, asked.rows);
   const totals = useRead(total, asked.totals).data;
