@@ -17,6 +17,9 @@ export function corporationsScreen(page: Page) {
     unlink: (name: string) => screen.getByRole('button', { name: `Unlink ${name}` }).click(),
     openView: (view: string) => screen.getByRole('button', { name: `${view} of` }).click(),
 
+    reauthorise: (name: string) =>
+      signInThrough(screen.getByRole('button', { name: 'Re-authorise' }), name),
+
     async register(name: string, { signingInAs = name } = {}) {
       await openPicker();
       await signInThrough(candidate(name), signingInAs);

@@ -4,14 +4,14 @@ import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { readCharacterSheet, readSkillSheet, readWhereabouts } from '@/db/characterSheet';
 import { saveRosterOrder } from '@/db/rosterOrder';
-import { listStatuses, listTroubledStatuses } from '@/db/sync/sectionStatuses';
+import { listTroubledStatuses } from '@/db/sync/sectionStatuses';
 import { firstSyncProgress } from '@/features/signIn/firstSync';
 import { lastSyncAt } from '@/features/sync/freshness';
 import { hasFailed, type OwnedStatus } from '@/features/sync/sectionStatus';
 import { sections } from '@/sync/sections';
 import { removeCharacter } from '@/sync/signIn/removeCharacter';
 import { useCore } from './core';
-import { useConnection } from './sync';
+import { useConnection, useSectionStatuses } from './sync';
 import { useRead } from './useRead';
 import { useAction, useWrite } from './useWrite';
 
@@ -34,12 +34,6 @@ export function useWhereabouts(characterId: number) {
 export function useSyncFailures(): Partial<Record<number, OwnedStatus>> {
   const { data } = useRead(listTroubledStatuses);
   return useMemo(() => keyBy(data?.filter(hasFailed) ?? [], ({ ownerId }) => ownerId), [data]);
-}
-
-/** The sections that have been tried for a character, in the order that they are declared. */
-export function useSectionStatuses(characterId: number): OwnedStatus[] {
-  const { data = [] } = useRead(listStatuses, { ownerIds: [characterId] });
-  return CHARACTER_SECTIONS.flatMap(({ id }) => data.filter(({ sectionId }) => sectionId === id));
 }
 
 /** Until it has, having no rows does not mean having nothing. */

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { listStatuses } from '@/db/sync/sectionStatuses';
+import { listConfirmations, listStatuses, listTroubledStatuses } from '@/db/sync/sectionStatuses';
 import type { OwnerIds } from '@/features/owners';
 import { freshnessOf, type Freshness } from '@/features/sync/freshness';
+import type { OwnedStatus } from '@/features/sync/sectionStatus';
 import { t } from '@/i18n';
 import { isSyncing } from '@/stores/syncProgress';
 import { sections } from '@/sync/sections';
@@ -28,13 +29,20 @@ export function useIsSyncing(ownerIds: OwnerIds): boolean {
   );
 }
 
+/** The sections that have been tried for an owner, in the order that they are declared. */
+export function useSectionStatuses(ownerId: number): OwnedStatus[] {
+  const { data = [] } = useRead(listStatuses, { ownerIds: [ownerId] });
+  return sections.flatMap(({ id }) => data.filter(({ sectionId }) => sectionId === id));
+}
+
 /** How fresh these sections are across these owners. Undefined until that has been read. */
 export function useFreshness(
   sectionIds: readonly string[],
   ownerIds: OwnerIds
 ): Freshness | undefined {
   const owners = useOwners();
-  const { data: statuses } = useRead(listStatuses, { sectionIds });
+  const confirmations = useRead(listConfirmations, sectionIds).data;
+  const troubled = useRead(listTroubledStatuses).data;
   return useMemo(() => {
     const shown = sections.filter(({ id }) => sectionIds.includes(id));
     const shownOwners = [...owners.values()]
@@ -45,6 +53,6 @@ export function useFreshness(
         sectionIds: shown.filter((each) => each.ownerKinds.includes(kind)).map((each) => each.id),
       }))
       .filter((owner) => owner.sectionIds.length > 0);
-    return statuses && freshnessOf(shownOwners, statuses);
-  }, [owners, ownerIds, sectionIds, statuses]);
+    return confirmations && troubled && freshnessOf(shownOwners, confirmations, troubled);
+  }, [confirmations, owners, ownerIds, sectionIds, troubled]);
 }

@@ -1,10 +1,14 @@
 import type { Corporation } from '@/db/corporations';
 import { MAX_TITLE_SCALE } from '@/design/tokens';
 import { formatAmount, formatCount, joinFacts } from '@/features/format';
+import { isSound } from '@/features/sync/sectionStatus';
 import { partsLine } from '@/features/wealth/wording';
+import { useSectionStatuses } from '@/hooks/sync';
+import { useNow } from '@/hooks/useNow';
 import { useOwnerWealth } from '@/hooks/wealth';
 import { t } from '@/i18n';
 import { Portrait } from '../game';
+import { SectionRow } from '../shell/SectionRow';
 import { AppText, Card, Figure, HStack, Notice, RowGroup, VStack } from '../ui';
 import { WealthBar } from '../wealth/WealthBar';
 import { CorporationViews } from './CorporationViews';
@@ -54,6 +58,18 @@ function CorporationCard({ id, name, ticker, memberCount }: Corporation) {
   );
 }
 
+function TroubledSections({ id }: Corporation) {
+  const troubled = useSectionStatuses(id).filter((status) => !isSound(status));
+  const now = useNow();
+  return (
+    <RowGroup label={t('character.sync.title')}>
+      {troubled.map((status) => (
+        <SectionRow key={status.sectionId} status={status} now={now} />
+      ))}
+    </RowGroup>
+  );
+}
+
 interface CorporationPanelProps {
   corporation: Corporation;
   registrar: Registrar;
@@ -71,6 +87,7 @@ export function CorporationPanel({ corporation, registrar }: CorporationPanelPro
           message={t('corporations.stalled.message')}
         />
       )}
+      {!isStalled && <TroubledSections {...corporation} />}
       <CorporationViews corporation={corporation} />
       <RowGroup label={t('corporations.directors')}>
         {corporation.directors.map((director) => (

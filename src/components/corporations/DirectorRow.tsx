@@ -4,6 +4,7 @@ import type { Director } from '@/db/directors';
 import { space } from '@/design/tokens';
 import { useUnlinkDirector } from '@/hooks/corporations';
 import { useOwners } from '@/hooks/roster';
+import { useSignIn } from '@/hooks/signIn';
 import { t } from '@/i18n';
 import { Portrait } from '../game';
 import { Button, ConfirmDialog, ListRow, Notice, Pill, useDisclosure } from '../ui';
@@ -18,14 +19,16 @@ interface DirectorRowProps {
 export function DirectorRow({ director, corporation, registrar }: DirectorRowProps) {
   const { characterId, standing } = director;
   const name = useOwners().get(characterId)?.name ?? '';
+  const signIn = useSignIn();
   const unlink = useUnlinkDirector();
   const [confirmation, askToUnlink] = useDisclosure();
   const isLast = corporation.directors.length === 1;
   const needsSignIn = standing === 'signedOut' || standing === 'missingScopes';
   const reauthorise = {
     label: t('corporations.reauthorise'),
-    isDisabled: !registrar.isOnline || registrar.isBusy,
-    onPress: () => registrar.register(characterId),
+    isDisabled: !registrar.isOnline || registrar.isBusy || signIn.isBusy,
+    // Not a new registration, which checks the role first and so needs a token that works.
+    onPress: () => signIn.reauthorise(characterId),
   };
 
   return (

@@ -23,7 +23,7 @@ function useNotice(failures: readonly OwnedStatus[]) {
 
   const alike = failures.filter(({ sectionId }) => sectionId === failure.sectionId);
   const names = uniq(alike.flatMap(({ ownerId }) => owners.get(ownerId)?.name ?? []));
-  const title = t('shell.syncFailed', {
+  const title = t(names.length > 0 ? 'shell.syncFailedFor' : 'shell.syncFailed', {
     section: sectionLabel(failure.sectionId),
     owners: formatList(names),
   });

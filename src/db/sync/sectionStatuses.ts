@@ -1,3 +1,4 @@
+import type { Confirmation } from '@/features/sync/freshness';
 import { NEVER_SYNCED, type OwnedStatus, type SectionStatus } from '@/features/sync/sectionStatus';
 import { upsertRows } from '../bulk';
 import type { Db } from '../tables';
@@ -17,6 +18,20 @@ export function listStatuses(
   if (only.sectionIds) query = query.where('sectionId', 'in', only.sectionIds);
   if (only.isWaking) query = query.where('wakesWhenDue', '=', 1);
   return query.execute();
+}
+
+/** One row an owner, since screens read this again all through a sync. */
+export function listConfirmations(db: Db, sectionIds: readonly string[]): Promise<Confirmation[]> {
+  return db
+    .selectFrom('sectionStatuses')
+    .select(({ fn }) => [
+      'ownerId',
+      fn.count<number>('confirmedAt').as('sections'),
+      fn.min('confirmedAt').as('oldestAt'),
+    ])
+    .where('sectionId', 'in', sectionIds)
+    .groupBy('ownerId')
+    .execute();
 }
 
 export function listTroubledStatuses(db: Db): Promise<OwnedStatus[]> {

@@ -1,9 +1,13 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, keyBy } from 'es-toolkit';
+import { NOBODY } from '../owners';
 import { HOUR } from '../time';
 import { hasFailed, type OwnedStatus } from './sectionStatus';
 
 /** The sections behind a roster row. When they were last all confirmed is the character's last sync. */
 export const ROSTER_SECTION_IDS = ['skills', 'queue', 'balances'] as const;
+
+// Every owner's figures lean on these, which belong to none of them.
+const SHARED_SECTION_IDS = ['prices', 'names', 'affiliation'];
 
 // The longest cache time plus the longest refresh interval: a healthy owner is never further behind.
 const STALE_AFTER = 2 * HOUR;
@@ -13,6 +17,13 @@ export interface ShownOwner {
   isSignedOut: boolean;
   /** The sections of this owner that the screen shows. */
   sectionIds: readonly string[];
+}
+
+/** How many of an owner's shown sections the game has confirmed, and the oldest of those. */
+export interface Confirmation {
+  ownerId: number;
+  sections: number;
+  oldestAt: number | null;
 }
 
 export interface Freshness {
@@ -33,13 +44,19 @@ export function lastSyncAt(statuses: readonly OwnedStatus[], sectionIds: readonl
 
 export function freshnessOf(
   owners: readonly ShownOwner[],
-  statuses: readonly OwnedStatus[]
+  confirmations: readonly Confirmation[],
+  troubled: readonly OwnedStatus[]
 ): Freshness {
-  const byOwner = groupBy(statuses, ({ ownerId }) => ownerId);
-  const standings = owners.map(({ id, isSignedOut, sectionIds }) => {
-    const own = (byOwner[id] ?? []).filter(({ sectionId }) => sectionIds.includes(sectionId));
-    return { isSignedOut, syncedAt: lastSyncAt(own, sectionIds), failures: own.filter(hasFailed) };
-  });
+  const confirmed = keyBy(confirmations, ({ ownerId }) => ownerId);
+  const failed = groupBy(troubled.filter(hasFailed), ({ ownerId }) => ownerId);
+  const standings = owners.map(({ id, isSignedOut, sectionIds }) => ({
+    isSignedOut,
+    syncedAt: confirmed[id]?.sections === sectionIds.length ? confirmed[id].oldestAt : null,
+    failures: (failed[id] ?? []).filter(({ sectionId }) => sectionIds.includes(sectionId)),
+  }));
+  const shared = (failed[NOBODY] ?? []).filter(({ sectionId }) =>
+    SHARED_SECTION_IDS.includes(sectionId)
+  );
   const synced = standings.flatMap(({ syncedAt }) => syncedAt ?? []);
   const newest = Math.max(...synced);
   const current = standings
@@ -51,6 +68,9 @@ export function freshnessOf(
     updatedAt: synced.length > 0 ? Math.min(newest, ...current) : null,
     currentOwners: current.length,
     owners: owners.length,
-    failures: standings.flatMap(({ failures }) => failures),
+    failures: [
+      ...standings.flatMap(({ failures }) => failures),
+      ...(owners.length > 0 ? shared : []),
+    ],
   };
 }

@@ -64,3 +64,6 @@ export function afterFailure(
 export function hasFailed({ problem, failures }: Pick<SectionStatus, 'problem' | 'failures'>) {
   return problem !== null && (!isPassing(problem) || failures > RETRY_DELAYS.length);
 }
+
+export const isSound = ({ problem, skippedRows }: SectionStatus) =>
+  problem === null && skippedRows === 0;

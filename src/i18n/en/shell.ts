@@ -29,7 +29,8 @@ export const shell = {
     spoken: 'Characters: %{choice}',
   },
   showEveryone: 'Show everyone',
-  syncFailed: '%{section} did not sync for %{owners}',
+  syncFailed: '%{section} did not sync',
+  syncFailedFor: '%{section} did not sync for %{owners}',
   saveFailed: 'That could not be saved. Nothing was changed.',
   noCharacters: {
     title: 'No characters yet',
