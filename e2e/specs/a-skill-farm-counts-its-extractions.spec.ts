@@ -11,7 +11,8 @@ test('a skill farm counts its extractions', async ({ page, muster }) => {
     skills: { ...skillsOf([GUNNERY, 4]), total_sp: 6_400_000 },
     skillqueue: queueOf([GUNNERY, 5, NOW, NOW + 4 * DAY]),
   });
-  await muster.launch({ pilots: [farmer, aPilot()], path: '/stats/training' });
+  const idler = aPilot();
+  await muster.launch({ pilots: [farmer, idler], path: '/stats/training' });
   const farms = skillFarms(page);
 
   await farms.show();
@@ -21,4 +22,7 @@ test('a skill farm counts its extractions', async ({ page, muster }) => {
   await muster.restart();
   await expect(farms.rows).toHaveText([/Ada Rook.*2 ready/]);
   await expect(farms.next).toHaveText('1d 21h');
+
+  await muster.goto(`/stats/training?view=farms&owner=${idler.id}`);
+  await expect(farms.ready).toHaveText('0');
 });

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { readBadgeFacts } from '@/db/agenda';
 import { agendaOf } from '@/features/agenda/agenda';
 import { beyondToday } from './agenda';
@@ -6,13 +5,18 @@ import { useRoster } from './roster';
 import { useNow } from './useNow';
 import { useRead } from './useRead';
 
-/** How many kinds of thing wait for the player, by owner id. The roster never waits for it. */
-export function useAlertCounts(): ReadonlyMap<number, number> {
+function useWaiting() {
   const roster = useRoster();
   const now = useNow();
   const facts = useRead(readBadgeFacts, beyondToday(now)).data;
-  return useMemo(() => {
-    const waiting = facts ? agendaOf({ ...facts, roster }, now).waiting : [];
-    return new Map(waiting.map(({ ownerId, alerts }) => [ownerId, alerts.length]));
-  }, [facts, roster, now]);
+  return facts ? agendaOf({ ...facts, roster }, now).waiting : [];
+}
+
+/** How many kinds of thing wait for the player, by owner id. The roster never waits for it. */
+export function useAlertCounts(): ReadonlyMap<number, number> {
+  return new Map(useWaiting().map(({ ownerId, alerts }) => [ownerId, alerts.length]));
+}
+
+export function useHasUnusedSlot(): boolean {
+  return useWaiting().some(({ alerts }) => alerts.some(({ topic }) => topic === 'queue'));
 }

@@ -98,6 +98,8 @@ test('ranks the ready first, then a locked Alpha, then by time left', () => {
       characterId: 'locked',
       reported: [held(gunnery(3), { activeLevel: 2 })],
       hasCappedSkill: true,
+      // Timing plans as an Omega unlocks nothing.
+      chosenClone: 'omega',
     },
     { characterId: 'ready', reported: [held(gunnery(5))] },
   ].map(aTrainee);

@@ -1,13 +1,12 @@
-import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { SP_AN_EXTRACTION, type Farm, type Harvest } from '@/features/coaching/farming';
 import { formatCompactSp, formatCount, formatDayTime } from '@/features/format';
 import { isStopped, trainingOf } from '@/features/training/standing';
 import { t } from '@/i18n';
-import { Portrait } from '../game';
-import { AppText, HStack, ListRow, Meter, Pill, VStack, type ListRowProps } from '../ui';
+import { TraineeRow, type TraineeFacts } from '../training/TraineeRow';
+import { AppText, HStack, Meter, Pill, VStack } from '../ui';
 
-function factsOf(harvest: Harvest, hasStopped: boolean, now: number): Partial<ListRowProps> {
+function factsOf(harvest: Harvest, hasStopped: boolean, now: number): TraineeFacts {
   const { ready, nextAt, spToNext } = harvest;
   const holdUp = t(`coaching.farms.${hasStopped ? 'notTraining' : 'queueTooShort'}`);
   return {
@@ -37,15 +36,7 @@ function factsOf(harvest: Harvest, hasStopped: boolean, now: number): Partial<Li
 export function FarmRow({ farm: { character, harvest }, now }: { farm: Farm; now: number }) {
   const training = trainingOf(character, now);
   const facts = harvest && training && factsOf(harvest, isStopped(training), now);
-  return (
-    <ListRow
-      leading={<Portrait id={character.id} />}
-      title={character.name}
-      {...(facts ?? { subtitle: t('roster.sync.notSynced') })}
-      onPress={() => router.push(`/character/${character.id}/queue`)}
-      testID="farm-row"
-    />
-  );
+  return <TraineeRow character={character} facts={facts} testID="farm-row" />;
 }
 
 // Fits the longest figure, so that the meters are one length from row to row.

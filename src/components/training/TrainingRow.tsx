@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { formatAgo, formatDateTime, formatSpan, formatSpRate, joinFacts } from '@/features/format';
 import type { RosterCharacter } from '@/features/roster/character';
@@ -8,16 +7,14 @@ import type { RunningTraining, StoppedTraining } from '@/features/training/stand
 import { entryLabel, stoppageNote } from '@/features/training/wording';
 import { useTraining } from '@/hooks/training';
 import { t } from '@/i18n';
-import { Portrait } from '../game';
-import { AppText, HStack, ListRow, useLayout, VStack, type ListRowProps } from '../ui';
+import { AppText, HStack, useLayout, VStack } from '../ui';
+import { TraineeRow, type TraineeFacts } from './TraineeRow';
 import { TrainingLine } from './TrainingLine';
 import { TrainingPill } from './TrainingPill';
 
-type Facts = Partial<ListRowProps>;
-
 const ENDS_SOON = DAY;
 
-function stoppedFacts(training: StoppedTraining, now: number): Facts {
+function stoppedFacts(training: StoppedTraining, now: number): TraineeFacts {
   const stoppedAt = training.state === 'paused' ? null : training.stoppedAt;
   return {
     subtitle:
@@ -38,7 +35,7 @@ function queueWords({ current, queued, queueEndsAt }: RunningTraining, now: numb
   } as const;
 }
 
-function stackedFacts(training: RunningTraining, now: number): Facts {
+function stackedFacts(training: RunningTraining, now: number): TraineeFacts {
   const { rate, length, timeLeft, tone, end } = queueWords(training, now);
   return {
     subtitle: entryLabel(training.current),
@@ -60,7 +57,7 @@ function stackedFacts(training: RunningTraining, now: number): Facts {
   };
 }
 
-function factsInColumns(training: RunningTraining, now: number): Facts {
+function factsInColumns(training: RunningTraining, now: number): TraineeFacts {
   const { rate, length, timeLeft, tone, end } = queueWords(training, now);
   return {
     subtitle: joinFacts(length, rate),
@@ -88,15 +85,7 @@ export function TrainingRow({ character }: { character: RosterCharacter }) {
   const facts =
     training &&
     (training.state === 'training' ? runningFacts(training, now) : stoppedFacts(training, now));
-  return (
-    <ListRow
-      leading={<Portrait id={character.id} />}
-      title={character.name}
-      {...(facts ?? { subtitle: t('roster.sync.notSynced') })}
-      onPress={() => router.push(`/character/${character.id}/queue`)}
-      testID="training-row"
-    />
-  );
+  return <TraineeRow character={character} facts={facts} testID="training-row" />;
 }
 
 const styles = StyleSheet.create({

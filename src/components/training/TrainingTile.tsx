@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { formatIn } from '@/features/format';
 import { trainingTotals } from '@/features/training/standing';
 import { stoppageTally, trainingShare } from '@/features/training/wording';
+import { useHasUnusedSlot } from '@/hooks/alerts';
 import { useRoster } from '@/hooks/roster';
 import { useNow } from '@/hooks/useNow';
 import { t } from '@/i18n';
@@ -10,7 +11,7 @@ import { Tile } from '../ui';
 export function TrainingTile() {
   const now = useNow();
   const totals = trainingTotals(useRoster(), now);
-  const warning = stoppageTally(totals);
+  const warning = useHasUnusedSlot() && stoppageTally(totals);
   const nextEnd =
     totals.nextQueueEnd === null
       ? undefined

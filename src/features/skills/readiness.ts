@@ -18,7 +18,7 @@ export function readinessFor(steps: Steps, trainee: Trainee, catalogue: SkillCat
   return {
     ...effortFor(missing, trainee, catalogue),
     isReady: missing.length === 0,
-    needsOmega: trainee.isAlpha && steps.some(isLocked),
+    needsOmega: steps.some(isLocked),
     missing,
   };
 }
