@@ -51,7 +51,7 @@ export const planImport = {
     levelZero: 'Level 0 leaves nothing to train',
     badLevel: 'Levels run from 1 to 5',
     unknownHull: 'No such ship is known',
-    unknownItem: 'No such item or skill is known',
+    unknownItem: 'No such item or skill is known. It may be newer than Muster’s game data',
     outsideFitting: 'An item counts only under a line like [Ship, name]',
     pastLastLine: 'Nothing was read from here on: the limit is %{lines} lines',
   },
