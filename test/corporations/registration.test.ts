@@ -107,7 +107,10 @@ test('a director demoted during the sign-in keeps the new token, and gets no lin
 test('a sign-in that lacks a corporation scope links nothing', async () => {
   const { world, ilsa } = varnHoldings();
   const app = await launch({ world, signedIn: [ilsa] });
-  await app.linkDirector(ilsa, { scopes: DIRECTOR_SCOPES.slice(0, -1) });
+  const pickIlsa = pickingPilot(app.standIn, ilsa.id);
+  await app.linkDirector(ilsa, {
+    open: (url) => pickIlsa(url.replace(`+${DIRECTOR_SCOPES.at(-1)}`, '')),
+  });
 
   expect(failureOf(app).obstacle).toEqual({ reason: 'missingScopes' });
   await expectNoCorporation(app);

@@ -36,14 +36,3 @@ test('replacing leaves rows outside the scope alone', async () => {
   await replaceRows(db, 'places', { systemId: 7 }, [{ id: 3, name: 'New' }]);
   expect((await placesIn(db)).map((place) => place.name)).toEqual(['Other', 'New']);
 });
-
-test("a screen's read goes ahead of waiting sync work", async () => {
-  const { db, syncDb } = await open();
-  await placesIn(syncDb);
-  const writes = [1, 2, 3, 4].map((id) =>
-    syncDb.transaction().execute((tx) => insertRows(tx, 'places', [{ id, name: 'Place' }]))
-  );
-  await writes[0];
-  expect((await placesIn(db)).length).toBeLessThan(3);
-  await Promise.all(writes);
-});

@@ -143,3 +143,17 @@ test('a notification that the system is late with is left to arrive', async () =
   await replanned(app);
   expect(cancel).not.toHaveBeenCalled();
 });
+
+test('leaving in the middle of a sync schedules what has arrived, with no timer', async () => {
+  const pilot = aBuilder();
+  const app = await launch({ pilots: [pilot] });
+  await app.advance(HOUR);
+  pilot.jobs = [aJob(pilot, NOW + DAY)];
+  app.standIn.faults.add({ match: { path: /assets$/ }, effect: { hang: true } });
+
+  void app.core.sync.refresh();
+  await eventually(async () => expect(await app.rows('industryJobs')).toHaveLength(1));
+  app.services.presence.sendToBackground();
+
+  await eventually(() => expect(pendingIn(app)).toMatchObject([{ at: NOW + DAY }]));
+});

@@ -1,5 +1,6 @@
 import { readRoster } from '@/db/roster';
 import { HOUR, MINUTE, SECOND } from '@/features/time';
+import { noteConnection } from '@/sync/connection';
 import { keepSynced } from '@/sync/keepSynced';
 import { aPilot } from '~/dev/standIn/world/builders';
 import { generateWorld } from '~/dev/standIn/world/generate';
@@ -84,4 +85,19 @@ test('it syncs on launch, on the interval, in the foreground and on reconnecting
   expect(await syncsDuring(() => presence.setOnline(false))).toBe(0);
   expect(await syncsDuring(() => app.advance(HOUR))).toBe(0);
   expect(await syncsDuring(() => presence.setOnline(true))).toBe(1);
+});
+
+test('a token that could not be refreshed offline is tried again on reconnecting', async () => {
+  const pilot = aPilot();
+  const app = await launch({ pilots: [pilot] });
+  const token = () => app.core.api.logins.accessToken(pilot.id);
+  await app.advance(HOUR);
+
+  const mend = app.standIn.faults.add({ effect: { noNetwork: true } });
+  await expect(token()).rejects.toMatchObject({ problem: 'unreachable' });
+  noteConnection(app.core, false);
+  mend();
+  noteConnection(app.core, true);
+
+  expect(await token()).toEqual(expect.any(String));
 });

@@ -3,8 +3,6 @@ import { useOwnerScope } from '@/hooks/ownerScope';
 import { useRoster } from '@/hooks/roster';
 import { PlanList } from './PlanList';
 
-export { TRAINEE_SECTION_IDS as PLAN_SECTION_IDS } from '../skills/sections';
-
 export function PlansTab() {
   const { ownerIds } = useOwnerScope();
   const viewer = useRoster().find(({ id }) => ownerIds?.includes(id));

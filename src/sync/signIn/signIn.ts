@@ -16,8 +16,6 @@ import { pendingSignInIn, type PendingSignIn } from './pendingSignIn';
 
 export interface SignInOptions {
   intent?: SignInIntent;
-  /** By default, those that the intent needs. */
-  scopes?: readonly string[];
   /** A window without cookies, so that the game asks which account to use. */
   isPrivate?: boolean;
   /** Visits the sign-in page and resolves to the callback address. By default, the browser does. */
@@ -97,7 +95,6 @@ export function createSignIn(services: Services, api: GameApi, db: Db, sync: Sch
 
   async function begin({
     intent = { kind: 'add' },
-    scopes,
     isPrivate = false,
     open = (url) => signInBrowser.open(url, { isPrivate }),
   }: SignInOptions): Promise<SignInOutcome> {
@@ -110,7 +107,7 @@ export function createSignIn(services: Services, api: GameApi, db: Db, sync: Sch
       const { url, state, verifier } = await signInBrowser.prepare({
         authorizeUrl: api.authorizeUrl,
         clientId,
-        scopes: scopes ?? (await scopesFor(db, intent)),
+        scopes: await scopesFor(db, intent),
       });
       const pending = { state, verifier, intent };
       await saved.save(pending);

@@ -67,3 +67,15 @@ test('only recent statements are kept, and none after closing', async () => {
   await connection.close();
   expect(live()).toEqual([]);
 });
+
+test('the same read, several times at once, gives each its own rows', async () => {
+  const { connection, live } = await open();
+  await connection.execute('insert into ships values (1), (2), (3)', []);
+  const countAfter = async (id) =>
+    (await connection.execute('select id from ships where id > ?', [id])).rows.length;
+  await countAfter(0);
+
+  expect(await Promise.all([0, 1, 2].map(countAfter))).toEqual([3, 2, 1]);
+  await connection.close();
+  expect(live()).toEqual([]);
+});
