@@ -101,7 +101,10 @@ const OVERLAYS = [
   { ...stop('account', '/accounts', part('account-row')), isAtEnd: true },
   stop('removing a character', CHARACTER, button(/^Remove/)),
   stop('removing all data', '/settings', button('Remove all data')),
+  stop('drawer', '/', button('Open menu')),
   stop('roster sort', '/', button('Sort the roster')),
+  // Last, because the roster stays in this mode.
+  stop('roster order', '/', button('Sort the roster'), button('Arrange my order')),
 ];
 
 export const EVERY_STOP = [...ROUTES, ...TABS, ...DETAILS, ...OVERLAYS];
