@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
+import { attempt } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '@/design/tokens';
 import { listItemsOf, type ListItem, type ListSection } from './listItems';
 import { positionOf, RowFrame } from './RowFrame';
@@ -35,6 +36,11 @@ const STAY_PUT = { disabled: true };
 const FIRST_BATCH = { initialDrawBatchSize: 5 };
 // A new list draws what is on screen first, and the rows beyond it only once that has been shown.
 const BEYOND_SCREEN = { points: 250, after: 250 };
+
+/** FlashList throws when a row's size arrives after the list has shrunk past that row. */
+function Cell({ onLayout, ...props }: ViewProps) {
+  return <View {...props} onLayout={(event) => attempt(() => onLayout?.(event))} />;
+}
 
 export function GroupedList<Row>({
   sections,
@@ -75,6 +81,7 @@ export function GroupedList<Row>({
     <FlashList
       data={items}
       renderItem={renderItem}
+      CellRendererComponent={Cell}
       keyExtractor={(item) =>
         `${item.section.key}/${item.kind}/${item.kind === 'row' ? keyOf(item.row) : ''}`
       }

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { DeviceEventEmitter, Platform, RefreshControl } from 'react-native';
+import { AppText, GroupedList } from '@/components/ui';
 import { DAY, HOUR } from '@/features/time';
 import { aPilot, aWorld } from '~/dev/standIn/world/builders';
 import { aKillmail, STRANGER } from '~/dev/standIn/world/killmailBuilders';
@@ -132,4 +133,22 @@ test('a list keeps clear of the keyboard', async () => {
   await waitFor(() => expect(room).toHaveStyle({ paddingBottom: 300 }));
   DeviceEventEmitter.emit('keyboardDidHide');
   await waitFor(() => expect(room).toHaveStyle({ paddingBottom: 0 }));
+});
+
+test('a list outlives the size of a row that it no longer has', () => {
+  const list = (rows) => (
+    <GroupedList
+      sections={[{ key: 'all', rows }]}
+      keyOf={String}
+      renderRow={(row) => <AppText>{row}</AppText>}
+    />
+  );
+  render(list(['Ada', 'Bex']));
+  const { onLayout } = screen.root.find(
+    (node) => node.type === 'View' && node.props.index === 1
+  ).props;
+
+  screen.rerender(list(['Ada']));
+
+  expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 48 } } })).not.toThrow();
 });
