@@ -30,6 +30,8 @@ export { Pill, type PillProps } from './Pill';
 export { PromptDialog } from './PromptDialog';
 export { RefreshContext, type Refresh } from './RefreshContext';
 export { positionOf } from './RowFrame';
+export { ReorderList } from './ReorderList';
+export { ReorderRow } from './ReorderRow';
 export { RowGroup } from './RowGroup';
 export { ScrollPage } from './ScrollPage';
 export { SearchField } from './SearchField';

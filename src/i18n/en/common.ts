@@ -22,6 +22,7 @@ export const common = {
   increase: 'Increase %{label}',
   labelled: '%{label}: %{value}',
   sheet: 'Options',
+  move: { up: 'Move %{name} up', down: 'Move %{name} down' },
   chart: {
     empty: '%{label}: no history yet',
     history: '%{label}: from %{from} (%{fromDay}) to %{to} (%{toDay})',

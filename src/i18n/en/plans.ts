@@ -64,8 +64,6 @@ export const plans = {
     up: 'Move up',
     down: 'Move down',
     last: 'Move to bottom',
-    upSpoken: 'Move %{name} up',
-    downSpoken: 'Move %{name} down',
     blocked: '%{dependant} needs %{prerequisite} first.',
   },
   reorder: {

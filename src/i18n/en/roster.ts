@@ -22,8 +22,6 @@ export const roster = {
   arrange: {
     open: 'Arrange my order',
     hint: 'Drag a character by its handle, or use the arrows.',
-    up: 'Move %{name} up',
-    down: 'Move %{name} down',
   },
   remove: {
     action: 'Remove %{name}',
