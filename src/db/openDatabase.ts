@@ -16,8 +16,6 @@ const PRAGMAS = [
   'cache_size = -65536',
 ];
 
-const PRIORITY = { player: 1, sync: 0 };
-
 export interface Database {
   /** For what the player does. Goes ahead of any waiting sync work. */
   db: Db;
@@ -32,17 +30,15 @@ export async function openDatabase(sqlite: SqlConnection): Promise<Database> {
   const listeners = new Set<WriteListener>();
   const announce: WriteListener = (tables) => listeners.forEach((listener) => listener(tables));
   const turns = createTurns();
-  const dbAt = (priority: number) =>
-    new Kysely<Tables>({ dialect: dialectOf(sqlite, turns.alone(priority), announce) });
-  const reading = dialectOf(sqlite, turns.together(PRIORITY.player), announce);
-  const db = dbAt(PRIORITY.player);
+  const db = new Kysely<Tables>({ dialect: dialectOf(sqlite, turns.player, announce) });
+  const reading = dialectOf(sqlite, turns.reading, announce);
 
   for (const pragma of PRAGMAS) await sql.raw(`pragma ${pragma}`).execute(db);
   await migrate(db);
 
   return {
     db,
-    syncDb: dbAt(PRIORITY.sync),
+    syncDb: new Kysely<Tables>({ dialect: dialectOf(sqlite, turns.sync, announce) }),
     readerDb: (onRead) =>
       new Kysely<Tables>({ dialect: reading, log: ({ query }) => onRead(tablesReadBy(query.sql)) }),
     onWritten(listener) {

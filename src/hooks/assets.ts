@@ -20,7 +20,8 @@ export function useAssetListing(filter: AssetFilter) {
   const [lines, setLines] = useState(FIRST_LINES);
   const [rowLimits, setRowLimits] = useState<RowLimits>({});
   const listing = useRead(readAssetListing, asked, { lines, rowLimits });
-  if (!listing.isOutdated && !isEqual(asked, filter)) {
+  const hasAnswered = listing.hasFailed || (listing.data && !listing.isOutdated);
+  if (hasAnswered && !isEqual(asked, filter)) {
     setAsked(filter);
     setLines(FIRST_LINES);
     setRowLimits({});

@@ -13,7 +13,8 @@ const LONGEST_REST = 2000;
 
 // SQLite answers offline too, and a read is good until one of its tables is written.
 const defaultOptions: DefaultOptions = {
-  queries: { networkMode: 'always', staleTime: Infinity, retry: false },
+  // On Android, Expo can fail to find a statement at the instant that it registers another.
+  queries: { networkMode: 'always', staleTime: Infinity, retry: 1, retryDelay: 0 },
   mutations: { networkMode: 'always' },
 };
 

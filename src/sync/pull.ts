@@ -60,9 +60,9 @@ async function storePages<Data>(
   walk: Walk<Data>,
   resource: Resource<Data>,
   pages: Page<Data>[],
-  tidy: (tx: Db) => Promise<void>
+  tidy?: (tx: Db) => Promise<void>
 ) {
-  const { job, key, params } = walk;
+  const { job, key, params, shape } = walk;
   const { data, skippedRows } = await assemble(walk, pages);
   const store =
     'stage' in resource
@@ -72,7 +72,8 @@ async function storePages<Data>(
   await job.write(async (tx) => {
     await store(tx);
     await holdPages(tx, key, stored);
-    await tidy(tx);
+    await tidy?.(tx);
+    if (shape.onlyAdds || pages.length === 1) await dropPageBodies(tx, key);
   });
   return skippedRows;
 }
@@ -82,8 +83,7 @@ async function storeSoFar<Data>(walk: Walk<Data>, resource: Resource<Data>) {
   const waiting = (await listHeldPages(walk.job.db, walk.key))
     .filter(({ isStored }) => !isStored)
     .map((held) => ({ held }));
-  if (waiting.length === 0) return;
-  await storePages(walk, resource, waiting, (tx) => dropPageBodies(tx, walk.key));
+  if (waiting.length > 0) await storePages(walk, resource, waiting);
 }
 
 /** Brings one resource up to date, whole or not at all. Asks for nothing that has not expired. */
@@ -119,9 +119,7 @@ export async function pull<Data>(
     held: { ...page.held, pageCount: pages.length },
   }));
   const skippedRows = await storePages(walk, resource, counted, async (tx) => {
-    if (heldBefore.length === 0 && pages.length === 1) return;
-    await releasePages(tx, key, pages.length);
-    if (resource.reply.onlyAdds || pages.length === 1) await dropPageBodies(tx, key);
+    if (heldBefore.length > 0 || pages.length > 1) await releasePages(tx, key, pages.length);
   });
   return { ...pulled, skippedRows: pulled.skippedRows + skippedRows };
 }

@@ -1,8 +1,8 @@
-import { groupBy, keyBy, sortBy } from 'es-toolkit';
+import { groupBy, sortBy } from 'es-toolkit';
 import { listOwners } from '@/db/owners';
 import { listStatuses } from '@/db/sync/sectionStatuses';
 import type { Db } from '@/db/tables';
-import { NEVER_SYNCED, type OwnedStatus } from '@/features/sync/sectionStatus';
+import { NEVER_SYNCED, type SectionStatus } from '@/features/sync/sectionStatus';
 import { HOUR } from '@/features/time';
 import { nobody } from './job';
 import { priorityOf, type Section } from './section';
@@ -18,18 +18,15 @@ export interface RoundScope {
   onlyWaking?: boolean;
 }
 
-function planOwner(sections: readonly Section[], statuses: readonly OwnedStatus[]) {
-  const lastSyncAt = Math.max(0, ...statuses.map(({ checkedAt }) => checkedAt));
-  const bySection = keyBy(statuses, ({ sectionId }) => sectionId);
-  return sections.map((section) => {
-    const status = bySection[section.id] ?? NEVER_SYNCED;
-    const dueSince = Math.max(status.dueAt, status.checkedAt);
-    const isOverdue =
-      section.tier !== 'roster' && section.tier !== 'idle' && lastSyncAt - dueSince > OVERDUE.after;
-    return isOverdue
-      ? { section, status, priority: OVERDUE.priority, overdueSince: dueSince }
-      : { section, status, priority: priorityOf(section.tier), overdueSince: 0 };
-  });
+const lastCheckOf = (statuses: readonly SectionStatus[]) =>
+  Math.max(0, ...statuses.map(({ checkedAt }) => checkedAt));
+
+function urgencyOf({ tier }: Section, status: SectionStatus, lastSyncAt: number) {
+  const dueSince = Math.max(status.dueAt, status.checkedAt);
+  const isOverdue = tier !== 'roster' && tier !== 'idle' && lastSyncAt - dueSince > OVERDUE.after;
+  return isOverdue
+    ? { priority: OVERDUE.priority, overdueSince: dueSince }
+    : { priority: priorityOf(tier), overdueSince: 0 };
 }
 
 /** Each section of each signed-in owner within the scope, most urgent first, with its status. */
@@ -37,21 +34,22 @@ export async function planRound(db: Db, sections: readonly Section[], scope: Rou
   const owners = (await listOwners(db)).filter(
     (owner) => !owner.isSignedOut && (scope.ownerIds?.includes(owner.id) ?? true)
   );
-  const statuses = groupBy(
-    await listStatuses(db, { isWaking: scope.onlyWaking }),
-    ({ ownerId }) => ownerId
-  );
+  const statuses = await listStatuses(db, { isWaking: scope.onlyWaking });
+  const statusesOf = groupBy(statuses, ({ ownerId }) => ownerId);
   const wanted = sections.filter((section) => scope.sectionIds?.includes(section.id) ?? true);
 
   // Owner by owner within a tier, so that rows fill whole and large replies mix with small ones.
-  const plan = [nobody, ...owners].flatMap((owner) =>
-    planOwner(
-      wanted.filter((section) => section.ownerKinds.includes(owner.kind)),
-      statuses[owner.id] ?? []
-    )
-      .filter(({ status }) => status.wakesWhenDue || !scope.onlyWaking)
-      .map((step) => ({ owner, ...step }))
-  );
+  const plan = [nobody, ...owners].flatMap((owner) => {
+    const own = statusesOf[owner.id] ?? [];
+    const lastSyncAt = lastCheckOf(owner === nobody ? statuses : own);
+    return wanted
+      .filter((section) => section.ownerKinds.includes(owner.kind))
+      .flatMap((section) => {
+        const status = own.find(({ sectionId }) => sectionId === section.id) ?? NEVER_SYNCED;
+        if (scope.onlyWaking && !status.wakesWhenDue) return [];
+        return { owner, section, status, ...urgencyOf(section, status, lastSyncAt) };
+      });
+  });
   return sortBy(plan, [
     ({ priority }) => -priority,
     'overdueSince',

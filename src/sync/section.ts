@@ -4,7 +4,7 @@ import type { PhraseKey } from '@/i18n';
 import type { Job, SyncOwner } from './job';
 import { pull, type Pulled, type Resource } from './pull';
 
-/** Most urgent first. Each tier starts, for every owner, before the next. */
+/** Most urgent first. Each tier starts, for every owner, before the next, unless overdue. */
 const TIERS = ['roster', 'deadlines', 'details', 'bulk', 'lookups', 'idle'] as const;
 
 type Tier = (typeof TIERS)[number];

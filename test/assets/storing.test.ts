@@ -81,6 +81,25 @@ test('a write that stops half way shows nothing of itself, and is cleared away',
   expect(await app.rows('assets')).toHaveLength(12_000);
 });
 
+test('a failed write of a short list keeps the last, and a long list can shrink to it', async () => {
+  const { app, pilot } = await launchOwning(stacks(12_000));
+  const replaceWith = async (assets) => {
+    pilot.assets = assets;
+    await app.syncAfter(2 * HOUR);
+    return [
+      await shownCount(app, 'trit'),
+      await shownCount(app, 'pyerite'),
+      (await app.rows('assets')).length,
+    ];
+  };
+
+  expect(await replaceWith(stacks(2, PYERITE))).toEqual([0, 2, 2]);
+  expect(await replaceWith(stacks(3))).toEqual([3, 0, 3]);
+  await sql`create trigger diskFull before insert on assets when new.position = 4
+    begin select raise(fail, 'full'); end`.execute(app.db);
+  expect(await replaceWith(stacks(5, PYERITE))).toEqual([3, 0, 3]);
+});
+
 test('nothing of a removed owner’s goods remains', async () => {
   const { app, pilot } = await launchOwning([anAssembled(RIFTER)]);
   const tables = [

@@ -58,3 +58,17 @@ test('no read sees half a transaction, and one that fails holds nothing up', asy
   expect((await Promise.all(reads)).map((places) => places.length)).toEqual([3, 3, 3]);
   expect(await placesIn(db)).toHaveLength(4);
 });
+
+test("reads do not overtake the player's save", async () => {
+  const { db, readerDb } = await open();
+  const reader = readerDb(noop);
+  await placesIn(reader);
+
+  const [before, , after] = await Promise.all([
+    placesIn(reader),
+    addPlace(db, 1),
+    placesIn(reader),
+  ]);
+
+  expect([before.length, after.length]).toEqual([0, 1]);
+});

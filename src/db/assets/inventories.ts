@@ -28,8 +28,12 @@ export async function showInventory(tx: Db, ownerId: number, id: number) {
   await forgetNamesOfGoneItems(tx, ownerId);
 }
 
-export async function dropInventories(tx: Db, ownerId: number) {
-  await tx.deleteFrom('inventories').where('ownerId', '=', ownerId).execute();
+export async function dropShortInventory(tx: Db, ownerId: number) {
+  await tx
+    .deleteFrom('inventories')
+    .where('ownerId', '=', ownerId)
+    .where('itemCount', '<=', ROWS_DISCARDED_AT_ONCE)
+    .execute();
 }
 
 export async function findHiddenInventory(db: Db, ownerId: number) {

@@ -2,7 +2,7 @@ import { chunk } from 'es-toolkit';
 import { addFlownShip } from '@/db/assets/flownShip';
 import {
   discardSomeOf,
-  dropInventories,
+  dropShortInventory,
   findHiddenInventory,
   openInventory,
   showInventory,
@@ -52,7 +52,7 @@ async function writeOutOfSight(listed: ListedItem[], job: StoringJob) {
 export async function stageInventory(listed: ListedItem[], job: StoringJob) {
   if (listed.length > ROWS_A_TRANSACTION) return writeOutOfSight(listed, job);
   return async (tx: Db) => {
-    await dropInventories(tx, job.owner.id);
+    await dropShortInventory(tx, job.owner.id);
     const show = await writeOutOfSight(listed, { ...job, write: (step) => step(tx) });
     await show(tx);
   };
