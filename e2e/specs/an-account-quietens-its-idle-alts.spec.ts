@@ -41,6 +41,9 @@ test('an account quietens its idle alts', async ({ muster, page }) => {
   await page.getByRole('switch', { name: 'Skill training' }).click();
   await expect(agenda.drawerBadge).toHaveText('1');
 
+  await muster.goto('/stats');
+  await expect(page.getByTestId('training-tile')).toContainText(/1 of 4\s*1 idle/);
+
   await muster.goto('/stats/industry');
   await page.getByTestId('owner-chip').click();
   await page.getByRole('checkbox', { name: 'Mains' }).click();

@@ -17,6 +17,9 @@ export function useAlertCounts(): ReadonlyMap<number, number> {
   return new Map(useWaiting().map(({ ownerId, alerts }) => [ownerId, alerts.length]));
 }
 
-export function useHasUnusedSlot(): boolean {
-  return useWaiting().some(({ alerts }) => alerts.some(({ topic }) => topic === 'queue'));
+/** Those who are not training, less the muted and those whose account has no slot to spare. */
+export function useNeedlesslyIdle() {
+  return useWaiting()
+    .flatMap(({ alerts }) => alerts)
+    .flatMap((alert) => (alert.topic === 'queue' ? alert.character : []));
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { formatIn } from '@/features/format';
 import { trainingTotals } from '@/features/training/standing';
 import { stoppageTally, trainingShare } from '@/features/training/wording';
-import { useHasUnusedSlot } from '@/hooks/alerts';
+import { useNeedlesslyIdle } from '@/hooks/alerts';
 import { useRoster } from '@/hooks/roster';
 import { useNow } from '@/hooks/useNow';
 import { t } from '@/i18n';
@@ -11,7 +11,7 @@ import { Tile } from '../ui';
 export function TrainingTile() {
   const now = useNow();
   const totals = trainingTotals(useRoster(), now);
-  const warning = useHasUnusedSlot() && stoppageTally(totals);
+  const warning = stoppageTally(trainingTotals(useNeedlesslyIdle(), now));
   const nextEnd =
     totals.nextQueueEnd === null
       ? undefined
