@@ -1,5 +1,6 @@
 import { without } from 'es-toolkit';
 import { sql } from 'kysely';
+import { TYPE_PATH } from './gameData/typeReplies';
 import { mentionOwnRows } from './names/ownMentions';
 import { ALL_TABLES, tablesOfKind } from './tableKinds';
 import type { Db, Tables } from './tables';
@@ -13,7 +14,7 @@ async function empty(tx: Db, tables: readonly (keyof Tables)[]) {
 export async function deleteCachedRows(tx: Db) {
   await empty(tx, without(tablesOfKind('cache'), 'heldPages'));
   // Game data stays, and so do its ETags.
-  await tx.deleteFrom('heldPages').where('path', 'not like', '/universe/types/%').execute();
+  await tx.deleteFrom('heldPages').where('path', 'not like', `${TYPE_PATH}%`).execute();
   // Or a queue that is merely not here would pass for an empty one.
   await tx.updateTable('characters').set({ isQueueKnown: 0 }).execute();
   await mentionOwnRows(tx);

@@ -1,11 +1,13 @@
+import { ERROR_BUDGET_KEY } from '@/api/limits/errorBudget';
 import type { Core } from '@/bootstrap/core';
 import { compact, deleteAllRows, deleteCachedRows } from '@/db/clearing';
 import { seedGameData } from '@/db/gameData/seed';
 import { DEFAULT_SETTINGS } from '@/features/settings/settings';
+import { SETTINGS_KEY } from '@/stores/settings';
 import { pendingSignInIn } from './signIn/pendingSignIn';
 import { whilePaused } from './whilePaused';
 
-const PREFERENCE_KEYS = ['settings', 'errorBudget'];
+const PREFERENCE_KEYS = [SETTINGS_KEY, ERROR_BUDGET_KEY];
 
 /** Deletes what the game can send again, and starts to fetch it. */
 export function clearCache({ db, sync, services }: Core) {

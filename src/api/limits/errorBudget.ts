@@ -12,7 +12,7 @@ const RESERVE = 20;
 // The game counts in whole seconds, so its window may end just after it says.
 const LEEWAY = SECOND;
 const WINDOW = MINUTE + LEEWAY;
-const STORAGE_KEY = 'errorBudget';
+export const ERROR_BUDGET_KEY = 'errorBudget';
 
 export type ErrorBudget = Awaited<ReturnType<typeof openErrorBudget>>;
 
@@ -21,7 +21,7 @@ export type ErrorBudget = Awaited<ReturnType<typeof openErrorBudget>>;
  * so we count our own, and remember them across a restart.
  */
 export async function openErrorBudget(clock: Clock, storage: KeyValueStore) {
-  const saved = await storage.getItem(STORAGE_KEY);
+  const saved = await storage.getItem(ERROR_BUDGET_KEY);
   /** When each error still counted against us is forgiven, soonest first. */
   let forgivenAt = attempt(() => readBody(z.array(z.number()), saved))[1] ?? [];
 
@@ -34,7 +34,7 @@ export async function openErrorBudget(clock: Clock, storage: KeyValueStore) {
   function spend(count: number, until: number) {
     if (count <= 0) return;
     forgivenAt = [...forgivenAt, ...Array<number>(count).fill(until)].sort((a, b) => a - b);
-    storage.setItem(STORAGE_KEY, JSON.stringify(forgivenAt)).catch(noop);
+    storage.setItem(ERROR_BUDGET_KEY, JSON.stringify(forgivenAt)).catch(noop);
   }
 
   return {

@@ -6,7 +6,7 @@ import type { Db } from '../tables';
 import { isNotMissed } from './staticRoutes';
 import { LISTED_CATEGORIES } from './typeListing';
 
-const PATH = '/universe/types/';
+export const TYPE_PATH = '/universe/types/';
 const REREAD_AFTER = 30 * DAY;
 
 /** Keeps each type's ETag beside those of every other reply. */
@@ -17,7 +17,7 @@ export function holdTypeReplies(
 ) {
   const pages = replies.map(({ id, etag }) => ({
     ownerId: NOBODY,
-    path: PATH + id,
+    path: TYPE_PATH + id,
     page: 1,
     pageCount: 1,
     etag,
@@ -33,7 +33,7 @@ export async function releaseTypeReplies(db: Db) {
   await db
     .deleteFrom('heldPages')
     .where('ownerId', '=', NOBODY)
-    .where('path', 'like', `${PATH}%`)
+    .where('path', 'like', `${TYPE_PATH}%`)
     .execute();
 }
 
@@ -44,7 +44,7 @@ export function listTypesToReread(db: Db, now: number, limit: number) {
     db
       .selectFrom('itemTypes')
       .leftJoin('heldPages as held', (join) =>
-        join.on('held.ownerId', '=', NOBODY).on('held.path', '=', sql<string>`${PATH} || id`)
+        join.on('held.ownerId', '=', NOBODY).on('held.path', '=', sql<string>`${TYPE_PATH} || id`)
       )
       .select(['id', 'held.etag'])
       .where('categoryId', 'in', LISTED_CATEGORIES)
