@@ -2,16 +2,19 @@ import type { Page } from '@playwright/test';
 import { MINUTE } from '@/features/time';
 import { aPilot } from '~/dev/standIn/world/builders';
 import { CAST } from '~/dev/standIn/world/generate';
+import { aJournalEntry } from '~/dev/standIn/world/tradeBuilders';
 import type { World } from '~/dev/standIn/world/types';
 import { accountsScreen } from '../screens/accounts';
 import { skillFarms } from '../screens/coaching';
 import { importScreen } from '../screens/planImport';
 import { planScreen } from '../screens/plans';
-import { test } from '../support/fixtures';
+import { recoveryScreens } from '../screens/recovery';
+import { NOW, test } from '../support/fixtures';
 import type { Muster } from '../support/muster';
+import { inspect, IS_FULL_WALK } from '../walk/inspect';
 import { EVERY_STOP, ROUTES, TABS } from '../walk/stops';
 import { installTextSize } from '../walk/textSize';
-import { IS_FULL_WALK, open, walk } from '../walk/walk';
+import { open, walk } from '../walk/walk';
 import { extremeWorld, LONG_PLAN_NAME, typicalWorld } from '../walk/worlds';
 
 /** Signs everyone in, and makes what only a player can: a director, an account, a farm, a plan. */
@@ -47,6 +50,23 @@ test.describe('every screen fits and can be used', () => {
 
     await muster.signIn(pilots);
     await walk(page, [...ROUTES, ...TABS], ['landscape', 2]);
+  });
+
+  test('when broken', async ({ page, muster, pageErrors }) => {
+    pageErrors.allow(/Invalid time value/);
+    const recovery = recoveryScreens(page);
+    await muster.launch({ pilots: [aPilot({ journal: [aJournalEntry(NOW)] })] });
+
+    await recovery.damage('update journalEntries set at = 9e15');
+    await open(page, '/stats/wallet');
+    await recovery.oneScreen.waitFor();
+    await inspect(page, 'screen that threw', ['phone', 2], { usesAxe: true });
+
+    await recovery.damage('drop table gameDataEdition');
+    await installTextSize(page);
+    await muster.restart();
+    await recovery.wholeApp.waitFor();
+    await inspect(page, 'data that will not open', ['phone', 2], { usesAxe: true });
   });
 
   test('when typical', async ({ page, muster }) => {

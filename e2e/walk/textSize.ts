@@ -77,7 +77,8 @@ export async function settleAtTextSize(fontScale: number) {
   for (let round = 0, stillRounds = 0; stillRounds < 2; round++) {
     if (round > 200) throw new Error('The screen never stopped moving.');
     // The database answers in turn, so the screen's own reads are in once this one is.
-    await (await window.muster.core()).db.selectFrom('owners').select('id').limit(1).execute();
+    const core = await window.muster.core().catch(() => null);
+    await core?.db.selectFrom('owners').select('id').limit(1).execute();
     await realFrame();
     await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 25)));
     const texts = [...document.querySelectorAll<HTMLElement>(`${TEXTS}, [dir="auto"] span`)].filter(
