@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { space } from '@/design/tokens';
+import { MAX_TITLE_SCALE, space } from '@/design/tokens';
 import { useActiveCharacter } from '@/hooks/roster';
 import { t } from '@/i18n';
 import { Portrait } from '../game';
@@ -20,10 +20,14 @@ export function DrawerHeader() {
       <HStack style={styles.header}>
         <Portrait id={active.id} size="md" isActive />
         <VStack gap="none" fills>
-          <AppText variant="name" numberOfLines={2}>
+          <AppText variant="name" numberOfLines={2} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
             {active.name}
           </AppText>
-          <AppText variant="caption" tone="muted" numberOfLines={1}>
+          <AppText
+            variant="caption"
+            tone="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}>
             {active.corporationName}
           </AppText>
         </VStack>
@@ -34,6 +38,6 @@ export function DrawerHeader() {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 68, paddingHorizontal: space.xs },
+  header: { minHeight: 68, padding: space.xs },
   wordmark: { paddingHorizontal: space.md },
 });
