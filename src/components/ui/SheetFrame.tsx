@@ -49,8 +49,8 @@ function MountedSheet({ isOpen, onClose, title, isTall, children }: SheetFramePr
   // Unlike `sheet`, this is not cleared on unmounting.
   const lastShown = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
-  const { width } = useWindowDimensions();
-  const { top } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const topInset = useSafeAreaInsets().top + space.xl;
   const Heading = useCallback(() => <SheetHeading title={title} />, [title]);
 
   useEffect(() => {
@@ -100,7 +100,9 @@ function MountedSheet({ isOpen, onClose, title, isTall, children }: SheetFramePr
       stackBehavior="push"
       enableDynamicSizing={!isTall}
       snapPoints={isTall ? FULL_HEIGHT : undefined}
-      topInset={top + space.xl}
+      topInset={topInset}
+      // On turning the phone, the library will not move a sheet to the very top, and so loses it.
+      maxDynamicContentSize={height - topInset - 1}
       onChange={dismissIfUnwanted}
       onDismiss={reportDismissal}
       containerComponent={ModalLayer}
