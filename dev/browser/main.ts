@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { start } from '@/bootstrap/start';
 import { palette } from '@/design/tokens';
+import { keepCoveredScreensLaidOut } from './coveredScreens';
 import { createHandle } from './handle';
 import { becomeOnlyTab } from './onlyTab';
 import { browserServices } from './services';
@@ -21,6 +22,7 @@ async function mountGallery() {
 }
 
 Object.assign(document.documentElement.style, { background: palette.sky, colorScheme: 'dark' });
+keepCoveredScreensLaidOut();
 
 // The sign-in popup only hands its callback to the app's tab.
 if (launch.callback && window.opener) maybeCompleteAuthSession();
