@@ -2,7 +2,7 @@ import { sql, type SqlBool } from 'kysely';
 import type { JobTally } from '@/features/industry/jobs';
 import type { SlotUse } from '@/features/industry/slots';
 import type { OwnerIds } from '@/features/owners';
-import { partyName, placeName, placeSecurity, typeCategory, typeName } from './names/lookups';
+import { partyName, placeName, typeAndPlaceOf, typeName } from './names/lookups';
 import { ownedBy } from './owners';
 import { holdsWords } from './search';
 import type { Db } from './tables';
@@ -40,13 +40,7 @@ export function listJobs(db: Db, { ownerIds, search, activityIds }: JobFilter, l
   return db
     .selectFrom(jobs.selectAll().orderBy(readyFirst).limit(limit).as('shown'))
     .selectAll()
-    .select([
-      typeName('shown.typeId').as('typeName'),
-      typeCategory('shown.typeId').as('categoryId'),
-      placeName('shown.placeId').as('placeName'),
-      placeSecurity('shown.placeId').as('security'),
-      partyName('shown.installerId').as('installerName'),
-    ])
+    .select([...typeAndPlaceOf('shown'), partyName('shown.installerId').as('installerName')])
     .orderBy(readyFirst)
     .execute();
 }

@@ -1,7 +1,7 @@
 import { sql, type SqlBool } from 'kysely';
 import type { OrderTally } from '@/features/orders/state';
 import type { OwnerIds } from '@/features/owners';
-import { placeName, placeSecurity, typeCategory, typeName } from './names/lookups';
+import { placeName, typeAndPlaceOf, typeName } from './names/lookups';
 import { ownedBy } from './owners';
 import { holdsWords } from './search';
 import type { Db } from './tables';
@@ -48,12 +48,7 @@ export function listOrders(db: Db, filter: OrderFilter, limit: number) {
   return db
     .selectFrom(filteredOrders(db, filter).selectAll().orderBy(order).limit(limit).as('shown'))
     .selectAll()
-    .select([
-      typeName('shown.typeId').as('typeName'),
-      typeCategory('shown.typeId').as('categoryId'),
-      placeName('shown.placeId').as('placeName'),
-      placeSecurity('shown.placeId').as('security'),
-    ])
+    .select(typeAndPlaceOf('shown'))
     .orderBy(order)
     .execute();
 }

@@ -22,3 +22,12 @@ export const typeCategory = (column: string) =>
 export const placeSecurity = (column: string) =>
   sql<number | null>`(select system.security from places as place
     join solarSystems as system on system.id = place.systemId where place.id = ${sql.ref(column)})`;
+
+/** What a list shows of a table's `typeId` and `placeId`. */
+export const typeAndPlaceOf = (table: string) =>
+  [
+    typeName(`${table}.typeId`).as('typeName'),
+    typeCategory(`${table}.typeId`).as('categoryId'),
+    placeName(`${table}.placeId`).as('placeName'),
+    placeSecurity(`${table}.placeId`).as('security'),
+  ] as const;

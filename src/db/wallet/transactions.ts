@@ -1,6 +1,6 @@
 import { sql, type SqlBool } from 'kysely';
 import { searchWords } from '@/features/search';
-import { partyName, placeName, placeSecurity, typeCategory, typeName } from '../names/lookups';
+import { partyName, typeAndPlaceOf } from '../names/lookups';
 import { holdsWords } from '../search';
 import type { Db } from '../tables';
 import { divisionName, inWallets, type LedgerTotals, type WalletFilter } from './scope';
@@ -41,14 +41,7 @@ export function listTransactions(db: Db, filter: TransactionFilter, limit: numbe
   return db
     .selectFrom(filteredTransactions(db, filter).selectAll().orderBy(order).limit(limit).as('own'))
     .selectAll()
-    .select([
-      divisionName,
-      typeName('own.typeId').as('typeName'),
-      typeCategory('own.typeId').as('categoryId'),
-      placeName('own.placeId').as('placeName'),
-      placeSecurity('own.placeId').as('security'),
-      partyName('own.clientId').as('clientName'),
-    ])
+    .select([divisionName, ...typeAndPlaceOf('own'), partyName('own.clientId').as('clientName')])
     .orderBy(order)
     .execute();
 }
