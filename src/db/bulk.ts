@@ -41,17 +41,9 @@ async function writeRows(db: Db, table: Table, rows: readonly object[], tail: st
   }
 }
 
-/**
- * Adds rows, passing over those whose key is there already. All rows name the same columns, and
- * `shared` fills in those that are alike for all.
- */
-export function insertRows<T extends Table, Shared extends Partial<Row<T>> = object>(
-  db: Db,
-  table: T,
-  rows: readonly Omit<Row<T>, keyof Shared>[],
-  shared?: Shared
-) {
-  return writeRows(db, table, rows, KEEPING_HELD, shared);
+/** Adds rows, passing over those whose key is there already. All rows name the same columns. */
+export function insertRows<T extends Table>(db: Db, table: T, rows: readonly Row<T>[]) {
+  return writeRows(db, table, rows, KEEPING_HELD);
 }
 
 /** Adds rows or updates them by key. A row that would stay the same is not rewritten. */
@@ -77,7 +69,7 @@ export async function replaceRows<T extends Table, Scope extends Partial<Row<T>>
 ) {
   const isInScope = `(${columnList(Object.keys(scope))}) = (${slotsFor(scope).join()})`;
   await run(db, `delete from ${table} where ${isInScope}`, Object.values(scope));
-  await insertRows(db, table, rows, scope);
+  await writeRows(db, table, rows, KEEPING_HELD, scope);
 }
 
 /** Puts rows that are lists of cells in place of any with the same key. */
